@@ -1,0 +1,51 @@
+import * as z from 'zod';
+import { endpoint } from '../endpoint';
+import { noFields, text } from '../fields';
+
+export const email = text(1, 254).toLowerCase().pipe(z.email('Enter an e-mail address.'));
+export const newPassword = z
+  .string('Enter a password.')
+  .min(8, 'Use at least 8 characters.')
+  .max(200, 'Use at most 200 characters.');
+
+/** A browser asks for the refresh token as an HttpOnly cookie, out of scripts' reach. */
+const delivery = { useCookie: z.boolean().optional() };
+const heldToken = z.object({ refreshToken: z.string().max(200).optional(), ...delivery });
+
+export const tokensSchema = z.object({ accessToken: z.string(), refreshToken: z.string().optional() });
+export type Tokens = z.infer<typeof tokensSchema>;
+
+export const authApi = {
+  register: endpoint({
+    method: 'POST',
+    path: '/auth/register',
+    summary: 'Create an account',
+    access: 'public',
+    body: z.object({ email, password: newPassword, ...delivery }),
+    response: tokensSchema,
+  }),
+  login: endpoint({
+    method: 'POST',
+    path: '/auth/login',
+    summary: 'Sign in with a password',
+    access: 'public',
+    body: z.object({ email, password: z.string().min(1, 'Enter your password.').max(200), ...delivery }),
+    response: tokensSchema,
+  }),
+  refresh: endpoint({
+    method: 'POST',
+    path: '/auth/refresh',
+    summary: 'Trade a refresh token for a new pair of tokens',
+    access: 'public',
+    body: heldToken,
+    response: tokensSchema,
+  }),
+  logout: endpoint({
+    method: 'POST',
+    path: '/auth/logout',
+    summary: 'End a sign-in',
+    access: 'public',
+    body: heldToken,
+    response: noFields,
+  }),
+};

@@ -1,0 +1,81 @@
+import * as z from 'zod';
+import { endpoint } from '../endpoint';
+import { country, decimal, id, idParams, instant, text, wholeNumber } from '../fields';
+import { orderDetailSchema } from './records';
+
+export const MAX_ORDER_LINES = 5000;
+
+const nonNegative = decimal.regex(/^\d/, 'This cannot be negative.');
+
+export const newOrder = z.object({
+  sellerId: id,
+  ref: text(1, 100),
+  buyerCompany: text(1, 200),
+  buyerCountry: country,
+  buyerLat: z.coerce.number<number | string>().min(-90).max(90).nullish(),
+  buyerLng: z.coerce.number<number | string>().min(-180).max(180).nullish(),
+  address: text(0, 1000).nullish(),
+  paymentRef: text(1, 200),
+  placedAt: instant.optional(),
+  feeAmount: nonNegative.optional(),
+  lines: z
+    .array(z.object({ productId: id, qty: wholeNumber(1), unitPrice: nonNegative.optional() }))
+    .min(1, 'An order needs a line.')
+    .max(MAX_ORDER_LINES, `An order can have at most ${MAX_ORDER_LINES} lines.`),
+});
+export type NewOrder = z.output<typeof newOrder>;
+
+export const shipment = z.object({ trackingNo: text(1, 100), carrier: text(0, 60).nullish() });
+export type Shipment = z.output<typeof shipment>;
+
+const onOrder = { method: 'POST', params: idParams, response: orderDetailSchema } as const;
+
+export const orderApi = {
+  get: endpoint({
+    ...onOrder,
+    method: 'GET',
+    path: '/orders/:id',
+    summary: 'One order with its lines and timeline',
+    access: 'member',
+    topics: ['orders', 'payments'],
+  }),
+  accept: endpoint({
+    ...onOrder,
+    path: '/orders/:id/accept',
+    summary: 'Accept an order and take its goods out of stock',
+    access: 'member',
+    body: z.object({ revision: wholeNumber(1).optional() }),
+    topics: ['orders', 'stock'],
+  }),
+  ship: endpoint({
+    ...onOrder,
+    path: '/orders/:id/ship',
+    summary: 'Mark an order as shipped',
+    access: 'member',
+    body: shipment,
+    topics: ['orders'],
+  }),
+  cancel: endpoint({
+    ...onOrder,
+    path: '/orders/:id/cancel',
+    summary: 'Cancel an order, restoring any stock that it took',
+    access: 'member',
+    body: z.object({ reason: text(1, 500) }),
+    topics: ['orders', 'stock'],
+  }),
+  place: endpoint({
+    method: 'POST',
+    path: '/marketplace/orders',
+    summary: 'Place an order; the same seller and ref give the same order',
+    access: 'marketplace',
+    body: newOrder,
+    response: orderDetailSchema,
+  }),
+  deliver: endpoint({
+    ...onOrder,
+    path: '/marketplace/orders/:id/deliver',
+    summary: 'Record a delivery, which makes the order payable',
+    access: 'marketplace',
+    body: z.object({ deliveredAt: instant.optional() }),
+  }),
+};
