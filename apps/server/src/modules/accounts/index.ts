@@ -1,0 +1,2 @@
+export { tokenIdentifier } from './access-tokens';
+export { getSeller } from './sellers';

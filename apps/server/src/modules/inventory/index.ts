@@ -1,0 +1,1 @@
+export { lockStock, moveStock, type StockChange } from './move-stock';

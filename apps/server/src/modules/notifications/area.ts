@@ -1,0 +1,5 @@
+import type { Area } from '../../platform/area';
+
+export const notificationsArea: Area = {
+  routes: () => undefined,
+};

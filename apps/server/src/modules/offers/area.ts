@@ -1,0 +1,5 @@
+import type { Area } from '../../platform/area';
+
+export const offersArea: Area = {
+  routes: () => undefined,
+};

@@ -1,0 +1,3 @@
+export { lockOrder } from './reading';
+export { presentOrder } from './presenting';
+export type { OrderRow, OrderWithLines } from './tables';

@@ -1,0 +1,54 @@
+import type { Instant, Minor } from '@seller-console/domain';
+import type { OrderStatus, OrderTimelineEntry } from '@seller-console/domain/orders';
+import type { Generated, GeneratedAlways, JSONColumnType, Selectable } from 'kysely';
+
+declare module '../../platform/database/connection' {
+  interface Tables {
+    orders: OrdersTable;
+    order_lines: OrderLinesTable;
+  }
+}
+
+export interface OrdersTable {
+  seller_id: string;
+  id: string;
+  number: GeneratedAlways<number>;
+  ref: string;
+  buyer_company: string;
+  buyer_country: string;
+  buyer_lat: number | null;
+  buyer_lng: number | null;
+  address: string | null;
+  status: Generated<OrderStatus>;
+  revision: Generated<number>;
+  subtotal: Minor;
+  fee: Minor;
+  refunded: Generated<Minor>;
+  tracking_no: string | null;
+  carrier: string | null;
+  cancel_reason: string | null;
+  payment_ref: string;
+  placed_at: Instant;
+  shipped_at: Instant | null;
+  delivered_at: Instant | null;
+  timeline: JSONColumnType<OrderTimelineEntry[]>;
+}
+export type OrderRow = Selectable<OrdersTable>;
+
+export interface OrderLinesTable {
+  seller_id: string;
+  order_id: string;
+  id: string;
+  position: number;
+  product_id: string;
+  category_id: string;
+  name: string;
+  sku: string;
+  qty: number;
+  unit_price: Minor;
+  line_total: Minor;
+  placed_at: Instant;
+  cancelled: Generated<boolean>;
+}
+export type LineRow = Omit<Selectable<OrderLinesTable>, 'seller_id' | 'order_id' | 'placed_at' | 'cancelled'>;
+export type OrderWithLines = OrderRow & { lines: LineRow[] };

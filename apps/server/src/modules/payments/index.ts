@@ -1,0 +1,1 @@
+export { recordDelivery, recordRefund } from './ledger';

@@ -1,0 +1,2 @@
+export { getProduct, presentProduct } from './queries';
+export type { ProductRow } from './tables';

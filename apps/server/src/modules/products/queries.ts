@@ -1,0 +1,65 @@
+import { foldCase, formatAmount, id, notFound, text, type Page } from '@seller-console/domain';
+import type { Product, ProductQuery } from '@seller-console/domain/products';
+import { sql } from 'kysely';
+import * as z from 'zod';
+import { containing } from '../../platform/database/connection';
+import { readCursor, toPage } from '../../platform/database/paging';
+import type { SellerScope } from '../../platform/seller-scope';
+import type { ProductRow } from './tables';
+
+const nameCursor = z.tuple([text(0, 500), id]);
+
+export function presentProduct(row: ProductRow, currency: string): Product {
+  return {
+    id: row.id,
+    sellerId: row.seller_id,
+    name: row.name,
+    categoryId: row.category_id,
+    description: row.description,
+    imageIds: row.image_ids,
+    unitPrice: formatAmount(row.unit_price, currency),
+    moq: row.moq,
+    sku: row.sku,
+    stock: row.stock,
+    lowStockThreshold: row.low_stock_threshold,
+    lowStock: row.stock_level < 2,
+    status: row.status,
+    featured: row.featured_position !== null,
+    updatedAt: row.updated_at,
+  };
+}
+
+export async function getProduct({ db, seller }: SellerScope, productId: string): Promise<Product> {
+  const row = await db
+    .selectFrom('products')
+    .selectAll()
+    .where('seller_id', '=', seller.id)
+    .where('id', '=', productId)
+    .executeTakeFirstOrThrow(() => notFound('product'));
+  return presentProduct(row, seller.currency);
+}
+
+export async function listProducts({ db, seller }: SellerScope, query: ProductQuery): Promise<Page<Product>> {
+  const after = readCursor(query.cursor, nameCursor);
+  let select = db.selectFrom('products').selectAll().where('seller_id', '=', seller.id);
+  select = query.status
+    ? select.where('status', '=', query.status)
+    : select.where('status', '<>', 'archived');
+  if (query.featured) select = select.where('featured_position', 'is not', null);
+  if (query.q) {
+    const pattern = containing(foldCase(query.q));
+    select = select.where(sql<boolean>`(name_key like ${pattern} or sku_key like ${pattern})`);
+  }
+  if (after) select = select.where(sql<boolean>`(name_key, id) > (${after[0]}, ${after[1]})`);
+  const rows = await select
+    .orderBy('name_key')
+    .orderBy('id')
+    .limit(query.limit + 1)
+    .execute();
+  return toPage(
+    rows,
+    query.limit,
+    (row) => [row.name_key, row.id],
+    (row) => presentProduct(row, seller.currency),
+  );
+}

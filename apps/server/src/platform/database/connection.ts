@@ -1,0 +1,71 @@
+import type { Instant } from '@seller-console/domain';
+import { Kysely, PostgresDialect, type PostgresPoolClient } from 'kysely';
+import pg from 'pg';
+
+/** Each area adds its tables in its own `tables.ts`. */
+// eslint-disable-next-line @typescript-eslint/no-empty-object-type
+export interface Tables {}
+export type Db = Kysely<Tables>;
+
+const MAX_PREPARED_STATEMENTS = 1000;
+const statementNames = new Map<string, string>();
+
+function toSafeInteger(text: string): number {
+  const value = Number(text);
+  if (!Number.isSafeInteger(value)) throw new RangeError(`${text} is not an exact whole number`);
+  return value;
+}
+
+/** Also for times inside JSON that PostgreSQL built, which carry an offset in place of "Z". */
+export function toInstant(text: string): Instant {
+  return new Date(text).toISOString();
+}
+
+// Rows carry times and dates as the API does, and no float: `numeric` is only ever a sum of integers.
+const types = new pg.TypeOverrides();
+types.setTypeParser(pg.types.builtins.INT8, toSafeInteger);
+types.setTypeParser(pg.types.builtins.NUMERIC, toSafeInteger);
+types.setTypeParser(pg.types.builtins.TIMESTAMPTZ, toInstant);
+types.setTypeParser(pg.types.builtins.DATE, (text) => text);
+
+export function openPool(url: string, config: pg.PoolConfig, onError: (error: Error) => void): pg.Pool {
+  const pool = new pg.Pool({
+    connectionString: url,
+    connectionTimeoutMillis: 10_000,
+    idleTimeoutMillis: 300_000,
+    options: '-c TimeZone=UTC -c DateStyle=ISO -c jit=off',
+    types,
+    ...config,
+  });
+  // A connection that breaks while it is checked out reports to its own listeners, not the pool's.
+  pool.on('connect', (client) => client.on('error', onError));
+  pool.on('error', () => undefined);
+  return pool;
+}
+
+/** Names the statement, so that each connection parses and plans it once. */
+function prepared(text: string, values: readonly unknown[]): pg.QueryConfig {
+  if (!statementNames.has(text) && statementNames.size < MAX_PREPARED_STATEMENTS) {
+    statementNames.set(text, `s${statementNames.size}`);
+  }
+  return { name: statementNames.get(text), text, values: values as unknown[] };
+}
+
+/** Queries started together on one client go out together, without waiting for each other's answers. */
+export function queryBuilder(run: (query: pg.QueryConfig) => Promise<pg.QueryResult>): Db {
+  const client = {
+    query: (text: string, values: readonly unknown[]) => run(prepared(text, values)),
+    release: () => undefined,
+  } as unknown as PostgresPoolClient;
+  const pool = { connect: () => Promise.resolve(client), end: () => Promise.resolve() };
+  return new Kysely<Tables>({ dialect: new PostgresDialect({ pool }) });
+}
+
+export function violates(error: unknown, constraint: string): boolean {
+  return error instanceof pg.DatabaseError && error.constraint === constraint;
+}
+
+/** A LIKE pattern that finds `text` anywhere, with its own % and _ taken literally. */
+export function containing(text: string): string {
+  return `%${text.replace(/[\\%_]/g, '\\$&')}%`;
+}
