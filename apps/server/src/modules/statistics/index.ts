@@ -1,0 +1,2 @@
+export { salesOnDates } from './reading';
+export { recordSales, regroupSales } from './recording';

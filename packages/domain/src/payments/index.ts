@@ -1,0 +1,3 @@
+export * from './balance';
+export * from './payouts';
+export * from './statement';
