@@ -1,2 +1,2 @@
-export { getProduct, presentProduct } from './queries';
+export { getProduct, lockProduct, presentProduct, readProduct } from './queries';
 export type { ProductRow } from './tables';

@@ -5,6 +5,7 @@ import * as z from 'zod';
 import { containing } from '../../platform/database/connection';
 import { readCursor, toPage } from '../../platform/database/paging';
 import type { SellerScope } from '../../platform/seller-scope';
+import type { SellerTransaction } from '../../platform/seller-transaction';
 import type { ProductRow } from './tables';
 
 const nameCursor = z.tuple([text(0, 500), id]);
@@ -29,14 +30,23 @@ export function presentProduct(row: ProductRow, currency: string): Product {
   };
 }
 
-export async function getProduct({ db, seller }: SellerScope, productId: string): Promise<Product> {
-  const row = await db
-    .selectFrom('products')
-    .selectAll()
-    .where('seller_id', '=', seller.id)
-    .where('id', '=', productId)
+function selectProduct({ db, seller }: SellerScope, productId: string) {
+  return db.selectFrom('products').selectAll().where('seller_id', '=', seller.id).where('id', '=', productId);
+}
+
+export function readProduct(scope: SellerScope, productId: string): Promise<ProductRow> {
+  return selectProduct(scope, productId).executeTakeFirstOrThrow(() => notFound('product'));
+}
+
+/** Also waits for orders that are being placed, so none is priced halfway through a change. */
+export function lockProduct(tx: SellerTransaction, productId: string): Promise<ProductRow> {
+  return selectProduct(tx, productId)
+    .forUpdate()
     .executeTakeFirstOrThrow(() => notFound('product'));
-  return presentProduct(row, seller.currency);
+}
+
+export async function getProduct(scope: SellerScope, productId: string): Promise<Product> {
+  return presentProduct(await readProduct(scope, productId), scope.seller.currency);
 }
 
 export async function listProducts({ db, seller }: SellerScope, query: ProductQuery): Promise<Page<Product>> {

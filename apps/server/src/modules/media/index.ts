@@ -1,0 +1,2 @@
+export { storedMediaKeys } from './files';
+export { claimMedia } from './records';

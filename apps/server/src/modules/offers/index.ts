@@ -1,0 +1,2 @@
+export { presentOffer } from './presenting';
+export { activeOffers, offerPrices, pricesBreakingOffers } from './pricing';
