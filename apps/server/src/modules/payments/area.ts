@@ -1,16 +1,29 @@
-import { paymentApi, payoutApi } from '@seller-console/domain/payments';
+import { paymentApi, payoutApi, statementApi } from '@seller-console/domain/payments';
 import type { Area } from '../../platform/area';
 import { inSnapshot } from '../../platform/database/transaction';
 import { sellerById, sellerOwning } from '../../platform/seller-scope';
+import { auditPayments } from './audit';
 import { paymentsSummary } from './balance';
+import { listOverdueOrders } from './overdue';
 import { failPayout, payPayout, schedulePayout } from './payouts';
 import { getPayout, listPayoutLines, listPayouts, presentPayout } from './reading';
+import { statementLines, statementSummary } from './statement';
+import { statementFile } from './statement-file';
 
 export const paymentsArea: Area = {
   routes(router, { db, pool }) {
     router.read(paymentApi.summary, ({ seller }) =>
       inSnapshot(pool, (db) => paymentsSummary({ db, seller })),
     );
+    router.read(paymentApi.overdue, (scope, { query }) => listOverdueOrders(scope, query));
+
+    router.read(statementApi.summary, ({ seller }, { query }) =>
+      inSnapshot(pool, (db) => statementSummary({ db, seller }, query)),
+    );
+    router.read(statementApi.lines, ({ seller }, { query }) =>
+      inSnapshot(pool, (db) => statementLines({ db, seller }, query)),
+    );
+    router.read(statementApi.export, (scope, { query, reply }) => statementFile(pool, scope, query, reply));
 
     router.read(payoutApi.list, (scope, { query }) => listPayouts(scope, query));
     router.read(payoutApi.get, ({ seller }, { params, query }) =>
@@ -33,4 +46,5 @@ export const paymentsArea: Area = {
       return call.write(async (tx) => presentPayout(tx, await failPayout(tx, id, call.body.reason)), seller);
     });
   },
+  audit: auditPayments,
 };
