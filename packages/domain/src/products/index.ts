@@ -1,2 +1,4 @@
+export * from './catalogue';
 export * from './categories';
 export * from './products';
+export * from './status';

@@ -2,11 +2,9 @@ import * as z from 'zod';
 import { endpoint } from '../endpoint';
 import { decimal, flag, id, idParams, instant, pageQuery, pageSchema, searchText } from '../fields';
 import { text, wholeNumber } from '../fields';
+import { productStatus } from './status';
 
 export const MAX_PRODUCT_IMAGES = 8;
-
-export const productStatus = z.enum(['draft', 'active', 'paused', 'archived']);
-export type ProductStatus = z.infer<typeof productStatus>;
 
 export const productFields = z.object({
   name: text(3, 120),
@@ -20,6 +18,13 @@ export const productFields = z.object({
   lowStockThreshold: wholeNumber(0),
 });
 export type ProductFields = z.output<typeof productFields>;
+
+/** Stock is absent, because it changes only through movements. */
+export const productChanges = productFields
+  .omit({ stock: true })
+  .extend({ featured: z.boolean('Give true or false.') })
+  .partial();
+export type ProductChanges = z.output<typeof productChanges>;
 
 export const productSchema = productFields.required().extend({
   id,
@@ -38,15 +43,34 @@ export const productQuery = pageQuery.extend({
 });
 export type ProductQuery = z.output<typeof productQuery>;
 
+const productCountsSchema = z.record(z.enum([...productStatus.options, 'featured']), z.number());
+export type ProductCounts = z.infer<typeof productCountsSchema>;
+
+const statusChange = {
+  method: 'POST',
+  access: 'owner',
+  params: idParams,
+  response: productSchema,
+  topics: ['products'],
+} as const;
+
 export const productApi = {
   list: endpoint({
     method: 'GET',
     path: '/products',
-    summary: 'Products by name; archived ones only when asked for',
+    summary: 'Products by name, with every word of `q` in the name or SKU; archived ones only when asked for',
     access: 'member',
     query: productQuery,
     response: pageSchema(productSchema),
     topics: ['products', 'stock'],
+  }),
+  counts: endpoint({
+    method: 'GET',
+    path: '/products/counts',
+    summary: 'How many products have each status, and how many are featured',
+    access: 'member',
+    response: productCountsSchema,
+    topics: ['products'],
   }),
   get: endpoint({
     method: 'GET',
@@ -66,13 +90,30 @@ export const productApi = {
     response: productSchema,
     topics: ['products'],
   }),
-  publish: endpoint({
-    method: 'POST',
-    path: '/products/:id/publish',
-    summary: 'Show a product to buyers',
+  update: endpoint({
+    method: 'PATCH',
+    path: '/products/:id',
+    summary: 'Change the given fields; never the stock',
     access: 'owner',
     params: idParams,
+    body: productChanges,
     response: productSchema,
     topics: ['products'],
+  }),
+  remove: endpoint({
+    method: 'DELETE',
+    path: '/products/:id',
+    summary: 'Delete a product or, if it has orders, archive it',
+    access: 'owner',
+    params: idParams,
+    response: productSchema.extend({ deleted: z.boolean() }),
+    topics: ['products'],
+  }),
+  publish: endpoint({ ...statusChange, path: '/products/:id/publish', summary: 'Show a product to buyers' }),
+  pause: endpoint({ ...statusChange, path: '/products/:id/pause', summary: 'Take a product off sale' }),
+  restore: endpoint({
+    ...statusChange,
+    path: '/products/:id/restore',
+    summary: 'Make an archived product a draft',
   }),
 };

@@ -1,5 +1,5 @@
 import { foldCase, formatAmount, id, notFound, text, type Page } from '@seller-console/domain';
-import type { Product, ProductQuery } from '@seller-console/domain/products';
+import type { Product, ProductCounts, ProductQuery } from '@seller-console/domain/products';
 import { sql } from 'kysely';
 import * as z from 'zod';
 import { containing } from '../../platform/database/connection';
@@ -55,10 +55,12 @@ export async function listProducts({ db, seller }: SellerScope, query: ProductQu
   select = query.status
     ? select.where('status', '=', query.status)
     : select.where('status', '<>', 'archived');
-  if (query.featured) select = select.where('featured_position', 'is not', null);
+  if (query.featured !== undefined) {
+    select = select.where('featured_position', query.featured ? 'is not' : 'is', null);
+  }
   if (query.q) {
-    const pattern = containing(foldCase(query.q));
-    select = select.where(sql<boolean>`(name_key like ${pattern} or sku_key like ${pattern})`);
+    const words = foldCase(query.q).split(/\s+/).map(containing);
+    select = select.where(sql<boolean>`name_key || ' ' || sku_key like all(${words}::text[])`);
   }
   if (after) select = select.where(sql<boolean>`(name_key, id) > (${after[0]}, ${after[1]})`);
   const rows = await select
@@ -72,4 +74,16 @@ export async function listProducts({ db, seller }: SellerScope, query: ProductQu
     (row) => [row.name_key, row.id],
     (row) => presentProduct(row, seller.currency),
   );
+}
+
+export async function countProducts({ db, seller }: SellerScope): Promise<ProductCounts> {
+  const { rows } = await sql<{ status: ProductRow['status']; products: number; featured: number }>`
+    select status, count(*) as products, count(featured_position) as featured
+    from products where seller_id = ${seller.id} group by status`.execute(db);
+  const counts: ProductCounts = { draft: 0, active: 0, paused: 0, archived: 0, featured: 0 };
+  for (const row of rows) {
+    counts[row.status] = row.products;
+    counts.featured += row.featured;
+  }
+  return counts;
 }
