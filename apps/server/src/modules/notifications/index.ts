@@ -1,1 +1,3 @@
+export { countUnreadNotifications } from './centre';
 export { notify } from './notify';
+export { alertToMessage, settleMessageAlert } from './message-alerts';
