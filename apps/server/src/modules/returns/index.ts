@@ -1,0 +1,1 @@
+export type { RefundRow, ReturnRow } from './tables';
