@@ -1,1 +1,3 @@
 export * from './movements';
+export * from './outlook';
+export * from './positions';

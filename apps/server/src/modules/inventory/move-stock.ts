@@ -1,9 +1,10 @@
 import { conflict, invalidField, MAX_QUANTITY, notFound } from '@seller-console/domain';
 import type { MovementReason, Shortage } from '@seller-console/domain/inventory';
-import { sql } from 'kysely';
+import { sql, type RawBuilder } from 'kysely';
 import type { SellerTransaction } from '../../platform/seller-transaction';
 import { notify } from '../notifications';
 import type { ProductRow } from '../products';
+import type { MovementRow } from './tables';
 
 export interface StockChange {
   productId: string;
@@ -46,15 +47,16 @@ function raisesAlert({ status, stock, low_stock_threshold: threshold }: LockedSt
   return onSale && ((stock > threshold && after <= threshold) || (stock > 0 && after === 0));
 }
 
-/** The only way that stock changes: one movement for each product, all or nothing. It refuses before it writes. */
-export async function moveStock(
+async function writeMovements<Row>(
   tx: SellerTransaction,
   changes: StockChange[],
   cause: MovementCause,
-): Promise<void> {
+  returning: RawBuilder<unknown>,
+): Promise<Row[]> {
   const deltas = new Map<string, number>();
   for (const { productId, delta } of changes) deltas.set(productId, (deltas.get(productId) ?? 0) + delta);
-  const products = await lockStock(tx, [...deltas.keys()]);
+  const ids = [...deltas.keys()];
+  const products = await lockStock(tx, ids);
   if (products.length < deltas.size) throw notFound('product');
 
   const deltaOf = (product: LockedStock): number => deltas.get(product.id) ?? 0;
@@ -64,18 +66,6 @@ export async function moveStock(
     throw invalidField('delta', `Stock can be at most ${MAX_QUANTITY}.`);
   }
 
-  await sql`
-    with moved as (
-      update products set stock = stock + change.delta
-      from unnest(${[...deltas.keys()]}::uuid[], ${[...deltas.values()]}::integer[]) as change (product_id, delta)
-      where seller_id = ${tx.seller.id} and id = change.product_id
-      returning seller_id, id, change.delta, stock
-    )
-    insert into stock_movements (seller_id, product_id, delta, stock_after, reason, order_id, note, actor)
-    select seller_id, id, delta, stock, ${cause.reason}, ${cause.orderId ?? null}, ${cause.note ?? null}, ${tx.actor}
-    from moved`.execute(tx.db);
-  tx.changed('stock');
-
   const alerts = products
     .filter((product) => raisesAlert(product, after(product)))
     .map((product) => ({
@@ -84,5 +74,40 @@ export async function moveStock(
       title: after(product) === 0 ? 'Out of stock' : 'Low stock',
       body: `${product.name} has ${after(product)} left.`,
     }));
-  await notify(tx, alerts);
+  const [{ rows }] = await Promise.all([
+    sql<Row>`
+      with moved as (
+        update products set stock = stock + change.delta
+        from unnest(${ids}::uuid[], ${[...deltas.values()]}::integer[]) as change (product_id, delta)
+        where seller_id = ${tx.seller.id} and id = change.product_id
+        returning seller_id, id, change.delta, stock
+      )
+      insert into stock_movements (seller_id, product_id, delta, stock_after, reason, order_id, note, actor)
+      select seller_id, id, delta, stock,
+        ${cause.reason}, ${cause.orderId ?? null}, ${cause.note || null}, ${tx.actor}
+      from moved ${returning}`.execute(tx.db),
+    notify(tx, alerts),
+  ]);
+  tx.changed('stock');
+  return rows;
+}
+
+/** The only way that stock changes: one movement for each product, all or nothing. It refuses before it writes. */
+export async function moveStock(
+  tx: SellerTransaction,
+  changes: StockChange[],
+  cause: MovementCause,
+): Promise<void> {
+  await writeMovements(tx, changes, cause, sql``);
+}
+
+/** `moveStock` for one product, giving the movement that it wrote. */
+export async function moveProductStock(
+  tx: SellerTransaction,
+  change: StockChange,
+  cause: MovementCause,
+): Promise<MovementRow> {
+  const [movement] = await writeMovements<MovementRow>(tx, [change], cause, sql`returning *`);
+  if (!movement) throw notFound('product');
+  return movement;
 }

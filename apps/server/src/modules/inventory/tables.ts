@@ -1,6 +1,6 @@
 import type { Instant } from '@seller-console/domain';
 import type { MovementReason } from '@seller-console/domain/inventory';
-import type { Generated, GeneratedAlways } from 'kysely';
+import type { Generated, GeneratedAlways, Selectable } from 'kysely';
 
 declare module '../../platform/database/connection' {
   interface Tables {
@@ -21,3 +21,4 @@ export interface StockMovementsTable {
   actor: string;
   at: Generated<Instant>;
 }
+export type MovementRow = Selectable<StockMovementsTable>;
