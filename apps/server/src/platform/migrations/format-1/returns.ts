@@ -49,10 +49,11 @@ create table returns (
 create index returns_by_status on returns (seller_id, status, created_at, number);
 create index returns_by_time on returns (seller_id, created_at, number);
 create index returns_by_line on returns (seller_id, order_id, order_line_id);
-create index returns_by_buyer on returns (seller_id, buyer_company, order_placed_at);
-create index returns_by_product on returns (seller_id, product_id, order_placed_at);
+-- These two do not lead with the seller: until a young table is analyzed, they would be picked to find a row by id.
+create index returns_by_buyer on returns (buyer_company, seller_id, order_placed_at);
+create index returns_by_product on returns (product_id, seller_id, order_placed_at);
 create index returns_search on returns using gin (search_text gin_trgm_ops) with (gin_pending_list_limit = 256);
-create index orders_by_buyer on orders (seller_id, buyer_company, placed_at);
+create index orders_by_buyer on orders (seller_id, buyer_company, placed_at) where status <> 'cancelled';
 
 create table refunds (
   seller_id uuid not null,
