@@ -1,7 +1,20 @@
 import * as z from 'zod';
 import { endpoint } from '../endpoint';
-import { country, decimal, id, idParams, instant, text, wholeNumber } from '../fields';
-import { orderDetailSchema } from './records';
+import {
+  country,
+  date,
+  decimal,
+  id,
+  idParams,
+  instant,
+  pageQuery,
+  pageSchema,
+  searchText,
+  text,
+  wholeNumber,
+} from '../fields';
+import { listedOrderSchema, orderDetailSchema, orderStandingSchema } from './records';
+import { orderStatus } from './status';
 
 export const MAX_ORDER_LINES = 5000;
 
@@ -25,19 +38,68 @@ export const newOrder = z.object({
 });
 export type NewOrder = z.output<typeof newOrder>;
 
+export const amendment = z.object({
+  lines: z
+    .array(z.object({ id, qty: wholeNumber(0) }))
+    .min(1, 'Name a line to change.')
+    .max(MAX_ORDER_LINES, `An order can have at most ${MAX_ORDER_LINES} lines.`),
+});
+export type Amendment = z.output<typeof amendment>;
+
+export const cancellation = z.object({ reason: text(1, 500) });
+
+/** `from` and `to` are days on the seller's calendar, and both are included. */
+export const orderFilter = z.object({
+  status: orderStatus.optional(),
+  q: searchText.optional(),
+  from: date.optional(),
+  to: date.optional(),
+  country: country.optional(),
+});
+export type OrderFilter = z.output<typeof orderFilter>;
+
+const orderCountsSchema = z.record(z.enum([...orderStatus.options, 'all']), z.number());
+export type OrderCounts = z.infer<typeof orderCountsSchema>;
+
 export const shipment = z.object({ trackingNo: text(1, 100), carrier: text(0, 60).nullish() });
 export type Shipment = z.output<typeof shipment>;
 
 const onOrder = { method: 'POST', params: idParams, response: orderDetailSchema } as const;
 
 export const orderApi = {
+  list: endpoint({
+    method: 'GET',
+    path: '/orders',
+    summary: 'Orders, newest first; placed and processing ones oldest first',
+    access: 'member',
+    query: orderFilter.extend(pageQuery.shape),
+    response: pageSchema(listedOrderSchema),
+    topics: ['orders', 'stock'],
+  }),
+  counts: endpoint({
+    method: 'GET',
+    path: '/orders/counts',
+    summary: 'How many orders have each status',
+    access: 'member',
+    response: orderCountsSchema,
+    topics: ['orders'],
+  }),
+  export: endpoint({
+    method: 'GET',
+    path: '/orders/export',
+    summary: 'Every order that matches, as CSV',
+    access: 'member',
+    query: orderFilter,
+    produces: 'text/csv',
+  }),
   get: endpoint({
     ...onOrder,
     method: 'GET',
     path: '/orders/:id',
     summary: 'One order with its lines and timeline',
     access: 'member',
-    topics: ['orders', 'payments'],
+    response: orderStandingSchema,
+    topics: ['orders', 'stock', 'payments'],
   }),
   accept: endpoint({
     ...onOrder,
@@ -55,12 +117,20 @@ export const orderApi = {
     body: shipment,
     topics: ['orders'],
   }),
+  correctTracking: endpoint({
+    ...onOrder,
+    path: '/orders/:id/tracking',
+    summary: 'Correct the tracking number or carrier of an order that has shipped',
+    access: 'member',
+    body: shipment,
+    topics: ['orders'],
+  }),
   cancel: endpoint({
     ...onOrder,
     path: '/orders/:id/cancel',
     summary: 'Cancel an order, restoring any stock that it took',
     access: 'member',
-    body: z.object({ reason: text(1, 500) }),
+    body: cancellation,
     topics: ['orders', 'stock'],
   }),
   place: endpoint({
@@ -70,6 +140,13 @@ export const orderApi = {
     access: 'marketplace',
     body: newOrder,
     response: orderDetailSchema,
+  }),
+  amend: endpoint({
+    ...onOrder,
+    path: '/marketplace/orders/:id/amend',
+    summary: 'Change the quantities of a placed order; 0 removes a line',
+    access: 'marketplace',
+    body: amendment,
   }),
   deliver: endpoint({
     ...onOrder,

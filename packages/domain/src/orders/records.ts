@@ -1,5 +1,7 @@
 import * as z from 'zod';
 import { decimal, id, instant } from '../fields';
+import { shortageSchema } from '../inventory/movements';
+import { carryingPayoutSchema } from '../payments';
 import { orderStatus } from './status';
 
 export const orderSchema = z.object({
@@ -14,6 +16,11 @@ export const orderSchema = z.object({
   status: orderStatus,
   /** Goes up with each amendment, so that an accept can say which quantities it means. */
   revision: z.number(),
+  lineCount: z.number(),
+  units: z.number(),
+  /** The first line, which stands for the order in a list. */
+  firstItemName: z.string(),
+  firstItemImageId: id.nullable(),
   subtotal: decimal,
   feeAmount: decimal,
   refundedAmount: decimal,
@@ -29,6 +36,12 @@ export const orderSchema = z.object({
 });
 export type Order = z.infer<typeof orderSchema>;
 
+export const listedOrderSchema = orderSchema.extend({
+  /** How many of a placed order's products stock cannot cover. */
+  shortProducts: z.number(),
+});
+export type ListedOrder = z.infer<typeof listedOrderSchema>;
+
 export const orderLineSchema = z.object({
   id,
   orderId: id,
@@ -36,6 +49,7 @@ export const orderLineSchema = z.object({
   categoryId: id,
   name: z.string(),
   sku: z.string(),
+  imageId: id.nullable(),
   qty: z.number(),
   unitPrice: decimal,
   lineTotal: decimal,
@@ -56,3 +70,10 @@ export const orderDetailSchema = orderSchema.extend({
   timeline: z.array(orderTimelineEntry),
 });
 export type OrderDetail = z.infer<typeof orderDetailSchema>;
+
+/** An order beside what it depends on: the stock that it waits for and the payout that carries it. */
+export const orderStandingSchema = orderDetailSchema.extend({
+  shortages: z.array(shortageSchema),
+  payout: carryingPayoutSchema.nullable(),
+});
+export type OrderStanding = z.infer<typeof orderStandingSchema>;

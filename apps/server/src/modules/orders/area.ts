@@ -1,34 +1,72 @@
-import { orderApi, type OrderDetail } from '@seller-console/domain/orders';
+import { today } from '@seller-console/domain';
+import { orderApi, orderBatchApi, type OrderDetail } from '@seller-console/domain/orders';
 import type { Area } from '../../platform/area';
+import { csvFile } from '../../platform/http/csv';
 import { sellerById, sellerOwning, type SellerScope } from '../../platform/seller-scope';
+import { amendOrder } from './amending';
+import { auditOrders } from './audit';
+import { acceptMany, ordersInStock, pickListOf, shipMany } from './batches';
+import { EXPORT_HEADINGS, exportRows } from './exporting';
+import { countOrders, listOrders, orderBatches, plannedFor } from './listing';
 import { placeOrder } from './placing';
 import { presentOrderDetail } from './presenting';
-import { readOrder } from './reading';
+import { readLockedOrder, readOrderStanding } from './reading';
 import type { OrderWithLines } from './tables';
-import { acceptOrder, cancelOrder, deliverOrder, shipOrder } from './transitions';
+import { acceptOrder, cancelOrder, correctTracking, deliverOrder, shipOrder } from './transitions';
 
 async function detail(scope: SellerScope, order: Promise<OrderWithLines>): Promise<OrderDetail> {
   return presentOrderDetail(await order, scope.seller.currency);
 }
 
 export const ordersArea: Area = {
-  routes(router, { db }) {
-    router.read(orderApi.get, (scope, { params }) => detail(scope, readOrder(scope, params.id)));
-    router.write(orderApi.accept, (tx, { params, body }) =>
-      detail(tx, acceptOrder(tx, params.id, body.revision)),
+  routes(router, { db, pool }) {
+    router.read(orderApi.list, (scope, { query }) =>
+      plannedFor(pool, scope, query, (planned) => listOrders(planned, query)),
     );
-    router.write(orderApi.ship, (tx, { params, body }) => detail(tx, shipOrder(tx, params.id, body)));
+    router.read(orderApi.counts, countOrders);
+    router.read(orderApi.get, (scope, { params }) => readOrderStanding(scope, params.id));
+    router.read(orderApi.export, (scope, { query, reply }) => {
+      const name = `orders-${query.status ?? 'all'}-${today(scope.seller.timeZone)}.csv`;
+      const batches = exportRows(orderBatches(pool, scope, query), scope.seller);
+      return Promise.resolve(csvFile(reply, { name, headings: EXPORT_HEADINGS, batches }));
+    });
+
+    router.write(orderApi.accept, async (tx, { params, body }) =>
+      detail(tx, acceptOrder(tx, await readLockedOrder(tx, params.id), body.revision)),
+    );
+    router.write(orderApi.ship, async (tx, { params, body }) =>
+      detail(tx, shipOrder(tx, await readLockedOrder(tx, params.id), body)),
+    );
+    router.write(orderApi.correctTracking, (tx, { params, body }) =>
+      detail(tx, correctTracking(tx, params.id, body)),
+    );
     router.write(orderApi.cancel, (tx, { params, body }) =>
       detail(tx, cancelOrder(tx, params.id, body.reason)),
     );
 
+    router.read(orderBatchApi.inStock, async (scope, { query }) => ({
+      orders: await ordersInStock(scope, orderBatches(pool, scope, { ...query, status: 'placed' })),
+    }));
+    router.read(orderBatchApi.pickList, (scope, { body }) => pickListOf(scope, body.orderIds));
+    router.write(orderBatchApi.accept, (tx, { body }) => acceptMany(tx, body.orders));
+    router.write(orderBatchApi.ship, (tx, { body }) => shipMany(tx, body.shipments));
+
     router.handle(orderApi.place, async (call) =>
       call.write((tx) => detail(tx, placeOrder(tx, call.body)), await sellerById(db, call.body.sellerId)),
     );
-    router.handle(orderApi.deliver, async (call) => {
-      const { id } = call.params;
-      const seller = await sellerOwning(db, 'orders', id, 'order');
-      return call.write((tx) => detail(tx, deliverOrder(tx, id, call.body.deliveredAt)), seller);
-    });
+    const sellerOf = (id: string) => sellerOwning(db, 'orders', id, 'order');
+    router.handle(orderApi.amend, async (call) =>
+      call.write(
+        (tx) => detail(tx, amendOrder(tx, call.params.id, call.body)),
+        await sellerOf(call.params.id),
+      ),
+    );
+    router.handle(orderApi.deliver, async (call) =>
+      call.write(
+        (tx) => detail(tx, deliverOrder(tx, call.params.id, call.body.deliveredAt)),
+        await sellerOf(call.params.id),
+      ),
+    );
   },
+  audit: auditOrders,
 };

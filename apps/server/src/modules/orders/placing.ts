@@ -2,40 +2,63 @@ import {
   conflict,
   invalidField,
   parseAmount,
-  percentOf,
-  sum,
+  shareOf,
+  WHOLE,
   withinAmountLimit,
+  type Instant,
+  type Minor,
 } from '@seller-console/domain';
 import type { NewOrder, OrderTimelineEntry } from '@seller-console/domain/orders';
 import { sql } from 'kysely';
 import { newId } from '../../platform/ids';
 import { pinSeller, type SellerTransaction } from '../../platform/seller-transaction';
 import { notify } from '../notifications';
+import { offerPrices } from '../offers';
 import type { ProductRow } from '../products';
+import { recordSales } from '../statistics';
+import { searchKeyOf, summaryOf } from './derived';
 import { readOrder } from './reading';
-import type { LineRow, OrderWithLines } from './tables';
+import type { LineRow, OrderRow, OrderWithLines } from './tables';
 
-type Orderable = Pick<ProductRow, 'id' | 'name' | 'sku' | 'category_id' | 'unit_price' | 'moq' | 'status'>;
+type Orderable = Pick<ProductRow, 'id' | 'name' | 'sku' | 'category_id' | 'unit_price' | 'moq' | 'status'> & {
+  image_id: string | null;
+};
 
-async function priceLines(tx: SellerTransaction, order: NewOrder): Promise<LineRow[]> {
-  const { currency } = tx.seller;
+export async function orderableProducts(
+  tx: SellerTransaction,
+  ids: string[],
+): Promise<Map<string, Orderable>> {
   const { rows } = await sql<Orderable>`
-    select id, name, sku, category_id, unit_price, moq, status from products
-    where seller_id = ${tx.seller.id} and id = any(${order.lines.map((line) => line.productId)}::uuid[])
+    select id, name, sku, category_id, unit_price, moq, status, image_ids[1] as image_id from products
+    where seller_id = ${tx.seller.id} and id = any(${ids}::uuid[])
     order by id for key share`.execute(tx.db);
-  const products = new Map(rows.map((product) => [product.id, product]));
+  return new Map(rows.map((product) => [product.id, product]));
+}
 
-  return order.lines.map(({ productId, qty, unitPrice }, position) => {
+export function requireOnSale(product: Orderable, field: string): void {
+  if (product.status !== 'active') throw invalidField(field, `${product.name} is not on sale.`);
+}
+
+export function requireMinimum(product: Orderable, qty: number, field: string): void {
+  if (qty < product.moq) throw invalidField(field, `The minimum order of ${product.name} is ${product.moq}.`);
+}
+
+async function priceLines(tx: SellerTransaction, order: NewOrder, placedAt: Instant): Promise<LineRow[]> {
+  const { currency } = tx.seller;
+  const products = await orderableProducts(
+    tx,
+    order.lines.map((line) => line.productId),
+  );
+  const lines = order.lines.map(({ productId, qty, unitPrice }, position): LineRow => {
     const field = `lines.${position}`;
     const product = products.get(productId);
     if (!product) throw invalidField(`${field}.productId`, 'This seller has no such product.');
-    const { name, sku, category_id, moq } = product;
-    if (product.status !== 'active') throw invalidField(`${field}.productId`, `${name} is not on sale.`);
-    if (qty < moq) throw invalidField(`${field}.qty`, `The minimum order of ${name} is ${moq}.`);
+    requireOnSale(product, `${field}.productId`);
+    requireMinimum(product, qty, `${field}.qty`);
+    const { name, sku, category_id, image_id } = product;
     const unit_price = unitPrice
       ? parseAmount(unitPrice, currency, `${field}.unitPrice`)
       : product.unit_price;
-    const line_total = withinAmountLimit(unit_price * qty, currency, `${field}.qty`);
     return {
       id: newId(),
       position,
@@ -43,11 +66,38 @@ async function priceLines(tx: SellerTransaction, order: NewOrder): Promise<LineR
       category_id,
       name,
       sku,
+      image_id,
       qty,
       unit_price,
-      line_total,
+      line_total: 0,
     };
   });
+
+  const atListPrice = lines.filter((line) => !order.lines[line.position]?.unitPrice);
+  const offered = await offerPrices(
+    tx,
+    atListPrice.map((line) => ({ productId: line.product_id, qty: line.qty, listPrice: line.unit_price })),
+    placedAt,
+  );
+  for (const [index, line] of atListPrice.entries()) line.unit_price = offered[index] ?? line.unit_price;
+  for (const line of lines) {
+    line.line_total = withinAmountLimit(line.unit_price * line.qty, currency, `lines.${line.position}.qty`);
+  }
+  return lines;
+}
+
+function feeOn(
+  tx: SellerTransaction,
+  subtotal: Minor,
+  feeAmount?: string,
+): Pick<OrderRow, 'fee' | 'fee_part' | 'fee_whole'> {
+  if (!feeAmount) {
+    const rate = tx.services.settings.feeRate;
+    return { fee: shareOf(subtotal, rate, WHOLE, 'half-up'), fee_part: rate, fee_whole: WHOLE };
+  }
+  const fee = parseAmount(feeAmount, tx.seller.currency, 'feeAmount');
+  if (fee > subtotal) throw invalidField('feeAmount', 'The fee cannot be more than the subtotal.');
+  return { fee, fee_part: fee, fee_whole: Math.max(subtotal, 1) };
 }
 
 async function placedBefore(tx: SellerTransaction, ref: string): Promise<OrderWithLines | undefined> {
@@ -62,13 +112,9 @@ export async function placeOrder(tx: SellerTransaction, order: NewOrder): Promis
   const { id: sellerId, currency, status } = tx.seller;
   if (status !== 'active') throw conflict('seller_not_active', 'This seller is not taking orders.');
 
-  const lines = await priceLines(tx, order);
-  const subtotal = withinAmountLimit(sum(lines.map((line) => line.line_total)), currency, 'lines');
-  const fee = order.feeAmount
-    ? parseAmount(order.feeAmount, currency, 'feeAmount')
-    : percentOf(subtotal, tx.services.settings.feeRate, 'half-up');
-  if (fee > subtotal) throw invalidField('feeAmount', 'The fee cannot be more than the subtotal.');
   const placedAt = new Date(order.placedAt ?? Date.now()).toISOString();
+  const lines = await priceLines(tx, order, placedAt);
+  const summary = summaryOf(lines, currency);
   const placed: OrderTimelineEntry = { event: 'placed', actor: order.buyerCompany, note: null, at: placedAt };
 
   const row = await tx.db
@@ -82,8 +128,9 @@ export async function placeOrder(tx: SellerTransaction, order: NewOrder): Promis
       buyer_lat: order.buyerLat ?? null,
       buyer_lng: order.buyerLng ?? null,
       address: order.address || null,
-      subtotal,
-      fee,
+      ...summary,
+      ...feeOn(tx, summary.subtotal, order.feeAmount),
+      search_key: searchKeyOf({ ref: order.ref, buyer_company: order.buyerCompany, tracking_no: null }),
       payment_ref: order.paymentRef,
       placed_at: placedAt,
       timeline: JSON.stringify([placed]),
@@ -98,14 +145,15 @@ export async function placeOrder(tx: SellerTransaction, order: NewOrder): Promis
   await Promise.all([
     sql`
       insert into order_lines (seller_id, order_id, placed_at,
-        id, position, product_id, category_id, name, sku, qty, unit_price, line_total)
+        id, position, product_id, category_id, name, sku, image_id, qty, unit_price, line_total)
       select ${sellerId}, ${row.id}, ${placedAt},
-        id, position, product_id, category_id, name, sku, qty, unit_price, line_total
+        id, position, product_id, category_id, name, sku, image_id, qty, unit_price, line_total
       from json_populate_recordset(null::order_lines, ${JSON.stringify(lines)})`.execute(tx.db),
     notify(tx, [{ kind: 'order', recordId: row.id, title: 'New order', body }]),
+    recordSales(tx, { ...row, lines }, 1),
   ]);
   tx.count('orders.placed', 1);
-  tx.count('sales', subtotal);
+  tx.count('sales', row.subtotal);
   tx.changed('orders');
   return { ...row, lines };
 }

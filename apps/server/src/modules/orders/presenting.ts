@@ -1,8 +1,8 @@
 import { formatAmount } from '@seller-console/domain';
 import { amountDue, type Order, type OrderDetail } from '@seller-console/domain/orders';
-import type { OrderRow, OrderWithLines } from './tables';
+import type { OrderHead, OrderWithLines } from './tables';
 
-export function presentOrder(row: Omit<OrderRow, 'timeline' | 'address'>, currency: string): Order {
+export function presentOrder(row: OrderHead, currency: string): Order {
   return {
     id: row.id,
     sellerId: row.seller_id,
@@ -14,6 +14,10 @@ export function presentOrder(row: Omit<OrderRow, 'timeline' | 'address'>, curren
     buyerLng: row.buyer_lng,
     status: row.status,
     revision: row.revision,
+    lineCount: row.line_count,
+    units: row.units,
+    firstItemName: row.first_item_name,
+    firstItemImageId: row.first_item_image_id,
     subtotal: formatAmount(row.subtotal, currency),
     feeAmount: formatAmount(row.fee, currency),
     refundedAmount: formatAmount(row.refunded, currency),
@@ -41,6 +45,7 @@ export function presentOrderDetail(order: OrderWithLines, currency: string): Ord
       categoryId: line.category_id,
       name: line.name,
       sku: line.sku,
+      imageId: line.image_id,
       qty: line.qty,
       unitPrice: formatAmount(line.unit_price, currency),
       lineTotal: formatAmount(line.line_total, currency),

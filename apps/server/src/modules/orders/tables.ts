@@ -21,8 +21,14 @@ export interface OrdersTable {
   address: string | null;
   status: Generated<OrderStatus>;
   revision: Generated<number>;
+  line_count: number;
+  units: number;
+  first_item_name: string;
+  first_item_image_id: string | null;
   subtotal: Minor;
   fee: Minor;
+  fee_part: number;
+  fee_whole: number;
   refunded: Generated<Minor>;
   tracking_no: string | null;
   carrier: string | null;
@@ -32,8 +38,12 @@ export interface OrdersTable {
   shipped_at: Instant | null;
   delivered_at: Instant | null;
   timeline: JSONColumnType<OrderTimelineEntry[]>;
+  search_key: string;
 }
 export type OrderRow = Selectable<OrdersTable>;
+
+/** What a list needs of an order. */
+export type OrderHead = Omit<OrderRow, 'timeline' | 'address' | 'search_key' | 'fee_part' | 'fee_whole'>;
 
 export interface OrderLinesTable {
   seller_id: string;
@@ -44,6 +54,7 @@ export interface OrderLinesTable {
   category_id: string;
   name: string;
   sku: string;
+  image_id: string | null;
   qty: number;
   unit_price: Minor;
   line_total: Minor;

@@ -2,47 +2,26 @@ import { conflict } from '@seller-console/domain';
 import {
   ORDER_TRANSITIONS,
   orderCanBe,
+  type OrderStatus,
   type OrderTransition,
   type Shipment,
 } from '@seller-console/domain/orders';
+import { sql } from 'kysely';
 import { pinSeller, type SellerTransaction } from '../../platform/seller-transaction';
 import { moveStock, type StockChange } from '../inventory';
 import { recordDelivery } from '../payments';
+import { recordSales } from '../statistics';
+import { searchKeyOf } from './derived';
 import { readLockedOrder } from './reading';
+import { saveOrder } from './saving';
 import type { OrderRow, OrderWithLines } from './tables';
 
-type Fields = Partial<
-  Pick<OrderRow, 'tracking_no' | 'carrier' | 'cancel_reason' | 'shipped_at' | 'delivered_at'>
->;
+// Accepting and shipping take an order that is already locked, and refuse before they write anything.
+// That is what lets one order of a batch fail alone.
 
-async function lockFor(tx: SellerTransaction, id: string, event: OrderTransition): Promise<OrderWithLines> {
-  const order = await readLockedOrder(tx, id);
-  if (orderCanBe(event, order.status)) return order;
+function statusAfter(order: OrderRow, event: OrderTransition): OrderStatus {
+  if (orderCanBe(event, order.status)) return ORDER_TRANSITIONS[event].to;
   throw conflict('invalid_status', `Order #${order.number} is ${order.status}, so it cannot be ${event}.`);
-}
-
-async function transition(
-  tx: SellerTransaction,
-  order: OrderWithLines,
-  event: OrderTransition,
-  {
-    fields = {},
-    note = null,
-    at = new Date().toISOString(),
-  }: { fields?: Fields; note?: string | null; at?: string },
-): Promise<OrderWithLines> {
-  const status = ORDER_TRANSITIONS[event].to;
-  const timeline = [...order.timeline, { event, actor: tx.actor, note, at }];
-  await tx.db
-    .updateTable('orders')
-    .set({ ...fields, status, timeline: JSON.stringify(timeline) })
-    .where('seller_id', '=', tx.seller.id)
-    .where('id', '=', order.id)
-    .execute();
-  tx.count(`orders.${order.status}`, -1);
-  tx.count(`orders.${status}`, 1);
-  tx.changed('orders');
-  return { ...order, ...fields, status, timeline };
 }
 
 function goodsOf(order: OrderWithLines, direction: 1 | -1): StockChange[] {
@@ -51,30 +30,63 @@ function goodsOf(order: OrderWithLines, direction: 1 | -1): StockChange[] {
 
 export async function acceptOrder(
   tx: SellerTransaction,
-  id: string,
+  order: OrderWithLines,
   revision?: number,
 ): Promise<OrderWithLines> {
-  const order = await lockFor(tx, id, 'accepted');
+  const status = statusAfter(order, 'accepted');
   if (revision !== undefined && revision !== order.revision) {
     throw conflict('order_changed', `The buyer changed order #${order.number}. Check it before accepting.`);
   }
-  await moveStock(tx, goodsOf(order, -1), { reason: 'order', orderId: id });
-  tx.announce('order.accepted', { orderId: id, ref: order.ref });
-  return transition(tx, order, 'accepted', {});
+  await moveStock(tx, goodsOf(order, -1), { reason: 'order', orderId: order.id });
+  tx.announce('order.accepted', { orderId: order.id, ref: order.ref });
+  return saveOrder(tx, order, { status }, { event: 'accepted' });
 }
 
-export async function shipOrder(
+function track(
+  tx: SellerTransaction,
+  order: OrderWithLines,
+  shipment: Shipment,
+  event: 'shipped' | 'tracking_corrected',
+): Promise<OrderWithLines> {
+  const { trackingNo } = shipment;
+  const carrier = shipment.carrier || null;
+  const at = new Date().toISOString();
+  const departure = event === 'shipped' ? { status: statusAfter(order, event), shipped_at: at } : {};
+  const search_key = searchKeyOf({ ...order, tracking_no: trackingNo });
+  const note = carrier ? `${carrier} ${trackingNo}` : trackingNo;
+  tx.announce(`order.${event}`, { orderId: order.id, ref: order.ref, trackingNo, carrier });
+  return saveOrder(
+    tx,
+    order,
+    { ...departure, tracking_no: trackingNo, carrier, search_key },
+    { event, note, at },
+  );
+}
+
+export function shipOrder(
+  tx: SellerTransaction,
+  order: OrderWithLines,
+  shipment: Shipment,
+): Promise<OrderWithLines> {
+  return track(tx, order, shipment, 'shipped');
+}
+
+/** A carrier that is left out stays as it is; null or "" removes it. */
+export async function correctTracking(
   tx: SellerTransaction,
   id: string,
   shipment: Shipment,
 ): Promise<OrderWithLines> {
-  const order = await lockFor(tx, id, 'shipped');
-  const { trackingNo } = shipment;
-  const carrier = shipment.carrier || null;
-  const at = new Date().toISOString();
-  tx.announce('order.shipped', { orderId: id, ref: order.ref, trackingNo, carrier });
-  const fields = { tracking_no: trackingNo, carrier, shipped_at: at };
-  return transition(tx, order, 'shipped', { fields, note: trackingNo, at });
+  const order = await readLockedOrder(tx, id);
+  if (order.tracking_no === null) {
+    throw conflict(
+      'invalid_status',
+      `Order #${order.number} has not shipped, so it has no tracking to correct.`,
+    );
+  }
+  const carrier = shipment.carrier === undefined ? order.carrier : shipment.carrier || null;
+  if (shipment.trackingNo === order.tracking_no && carrier === order.carrier) return order;
+  return track(tx, order, { ...shipment, carrier }, 'tracking_corrected');
 }
 
 export async function cancelOrder(
@@ -83,19 +95,21 @@ export async function cancelOrder(
   reason: string,
 ): Promise<OrderWithLines> {
   await pinSeller(tx);
-  const order = await lockFor(tx, id, 'cancelled');
+  const order = await readLockedOrder(tx, id);
+  const status = statusAfter(order, 'cancelled');
   if (order.status === 'processing') {
     await moveStock(tx, goodsOf(order, 1), { reason: 'order', orderId: id, note: 'Order cancelled' });
   }
-  await tx.db
-    .updateTable('order_lines')
-    .set({ cancelled: true })
-    .where('seller_id', '=', tx.seller.id)
-    .where('order_id', '=', id)
-    .execute();
+  const [cancelled] = await Promise.all([
+    saveOrder(tx, order, { status, cancel_reason: reason }, { event: 'cancelled', note: reason }),
+    sql`update order_lines set cancelled = true where seller_id = ${tx.seller.id} and order_id = ${id}`.execute(
+      tx.db,
+    ),
+    recordSales(tx, order, -1),
+  ]);
   tx.count('sales', -order.subtotal);
   tx.announce('order.cancelled', { orderId: id, ref: order.ref, reason });
-  return transition(tx, order, 'cancelled', { fields: { cancel_reason: reason }, note: reason });
+  return cancelled;
 }
 
 export async function deliverOrder(
@@ -103,8 +117,12 @@ export async function deliverOrder(
   id: string,
   deliveredAt?: string,
 ): Promise<OrderWithLines> {
-  const order = await lockFor(tx, id, 'delivered');
+  const order = await readLockedOrder(tx, id);
+  const status = statusAfter(order, 'delivered');
   const at = new Date(deliveredAt ?? Date.now()).toISOString();
-  await recordDelivery(tx, order);
-  return transition(tx, order, 'delivered', { fields: { delivered_at: at }, at });
+  const [delivered] = await Promise.all([
+    saveOrder(tx, order, { status, delivered_at: at }, { event: 'delivered', at }),
+    recordDelivery(tx, order, at),
+  ]);
+  return delivered;
 }

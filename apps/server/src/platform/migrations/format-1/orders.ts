@@ -12,8 +12,16 @@ create table orders (
   status text not null default 'placed'
     check (status in ('placed', 'processing', 'shipped', 'delivered', 'cancelled')),
   revision integer not null default 1,
+  -- Kept from the lines, so that a list reads none of them.
+  line_count integer not null check (line_count > 0),
+  units bigint not null,
+  first_item_name text not null,
+  first_item_image_id uuid,
   subtotal bigint not null check (subtotal >= 0),
   fee bigint not null check (fee between 0 and subtotal),
+  -- The fee's share of the subtotal, as a fraction, so that an amended order pays the rate it was placed at.
+  fee_part bigint not null,
+  fee_whole bigint not null check (fee_whole > 0),
   refunded bigint not null default 0 check (refunded between 0 and subtotal),
   tracking_no text,
   carrier text,
@@ -23,12 +31,21 @@ create table orders (
   shipped_at timestamptz(3),
   delivered_at timestamptz(3),
   timeline jsonb not null,
+  search_key text not null,
   primary key (seller_id, id),
+  unique (seller_id, number),
+  check ((status in ('shipped', 'delivered')) = (tracking_no is not null)),
+  check ((status = 'delivered') = (delivered_at is not null)),
+  check ((status = 'cancelled') = (cancel_reason is not null)),
   unique (seller_id, ref)
 );
 create index orders_by_id on orders (id);
 create index orders_by_status on orders (seller_id, status, placed_at, id);
 create index orders_by_time on orders (seller_id, placed_at, id);
+create index orders_by_country on orders (seller_id, buyer_country, placed_at, id);
+-- Every search reads the whole pending list, so it is kept short.
+create index orders_by_text on orders using gin ((number::text || ' ' || search_key) gin_trgm_ops)
+  with (gin_pending_list_limit = 256);
 
 create table order_lines (
   seller_id uuid not null,
@@ -39,6 +56,7 @@ create table order_lines (
   category_id uuid not null,
   name text not null,
   sku text not null,
+  image_id uuid,
   qty integer not null check (qty > 0),
   unit_price bigint not null check (unit_price >= 0),
   line_total bigint not null check (line_total = qty * unit_price),

@@ -1,0 +1,30 @@
+import type { OrderTimelineEntry } from '@seller-console/domain/orders';
+import type { SellerTransaction } from '../../platform/seller-transaction';
+import type { OrderRow, OrderWithLines } from './tables';
+
+export type OrderChanges = Partial<Omit<OrderRow, 'seller_id' | 'id' | 'number' | 'timeline'>>;
+
+/** Changes a locked order and writes its timeline entry, keeping the counts by status in step. */
+export async function saveOrder(
+  tx: SellerTransaction,
+  order: OrderWithLines,
+  changes: OrderChanges,
+  entry: Pick<OrderTimelineEntry, 'event'> & Partial<OrderTimelineEntry>,
+): Promise<OrderWithLines> {
+  const timeline = [
+    ...order.timeline,
+    { actor: tx.actor, note: null, at: new Date().toISOString(), ...entry },
+  ];
+  await tx.db
+    .updateTable('orders')
+    .set({ ...changes, timeline: JSON.stringify(timeline) })
+    .where('seller_id', '=', tx.seller.id)
+    .where('id', '=', order.id)
+    .execute();
+  if (changes.status) {
+    tx.count(`orders.${order.status}`, -1);
+    tx.count(`orders.${changes.status}`, 1);
+  }
+  tx.changed('orders');
+  return { ...order, ...changes, timeline };
+}
