@@ -1,2 +1,4 @@
 export * from './auth';
+export * from './places';
 export * from './sellers';
+export * from './team';

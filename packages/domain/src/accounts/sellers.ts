@@ -1,6 +1,7 @@
 import * as z from 'zod';
 import { endpoint } from '../endpoint';
 import { country, currency, id, idParams, instant, text } from '../fields';
+import { currentPassword, oneTimeCode } from './auth';
 
 export const sellerStatus = z.enum(['pending_review', 'active', 'suspended']);
 export type SellerStatus = z.infer<typeof sellerStatus>;
@@ -17,6 +18,14 @@ export const sellerProfile = z.object({
   phone: text(1, 40).regex(/^\+?[\d\s().\-/]{5,}$/, 'Enter a phone number.'),
 });
 export type SellerProfile = z.output<typeof sellerProfile>;
+
+export const payoutAccountRef = text(4, 100);
+
+/** A new payout account comes with the owner's `password` or a one-time `code`. */
+export const sellerChanges = sellerProfile
+  .extend({ payoutAccountRef, password: currentPassword, code: oneTimeCode })
+  .partial();
+export type SellerChanges = z.output<typeof sellerChanges>;
 
 export const sellerSchema = sellerProfile.extend({
   id,
@@ -63,6 +72,23 @@ export const sellerApi = {
     access: 'member',
     response: sellerSchema,
     topics: ['seller'],
+  }),
+  update: endpoint({
+    method: 'PATCH',
+    path: '/sellers/me',
+    summary: 'Change the business profile or the payout account',
+    access: 'owner',
+    body: sellerChanges,
+    response: sellerSchema,
+    topics: ['seller'],
+  }),
+  marketplaceGet: endpoint({
+    method: 'GET',
+    path: '/marketplace/sellers/:id',
+    summary: 'A seller, with the payout account in full',
+    access: 'marketplace',
+    params: idParams,
+    response: sellerSchema,
   }),
   setStatus: endpoint({
     method: 'POST',

@@ -9,12 +9,31 @@ import type { Settings } from '../../platform/settings';
 
 type SignIn = Omit<Identity, 'expiresAt'>;
 
-export function signAccessToken(settings: Settings, userId: string, sessionId: string): Promise<string> {
-  return new SignJWT({ sid: sessionId })
+interface Claims {
+  sid: string;
+  gen: number;
+  exp: number;
+}
+
+/** All that a pair of tokens is made from, with the signing key. It is no secret, so it can be stored. */
+export interface Grant {
+  sessionId: string;
+  generation: number;
+  /** In seconds since 1970. */
+  issuedAt: number;
+}
+
+export function signAccessToken(settings: Settings, grant: Grant): Promise<string> {
+  return new SignJWT({ sid: grant.sessionId, gen: grant.generation })
     .setProtectedHeader({ alg: 'HS256' })
-    .setSubject(userId)
-    .setExpirationTime(`${settings.ACCESS_TOKEN_SECONDS}s`)
+    .setExpirationTime(grant.issuedAt + settings.ACCESS_TOKEN_SECONDS)
     .sign(createSecretKey(settings.SIGNING_KEY, 'utf8'));
+}
+
+async function noteReceived(db: Db, { sid, gen }: Claims): Promise<void> {
+  await sql`
+    update sessions set received_at = now()
+    where id = ${sid} and generation = ${gen} and received_at is null`.execute(db);
 }
 
 async function readSignIns(db: Db, sessionIds: readonly string[]): Promise<(SignIn | undefined)[]> {
@@ -33,7 +52,7 @@ async function readSignIns(db: Db, sessionIds: readonly string[]): Promise<(Sign
 /** A token only names a sign-in. The rest is read afresh, so signing out or a suspension takes effect at once. */
 export function tokenIdentifier(db: Db, settings: Settings): Identify {
   const key = createSecretKey(settings.SIGNING_KEY, 'utf8');
-  const verified = new LRUCache<string, { sid: string; exp: number }>({ max: 5000 });
+  const verified = new LRUCache<string, Claims>({ max: 5000 });
   // Requests that arrive together share one query; nothing is remembered between them.
   const signIns = new DataLoader<string, SignIn | undefined>((ids) => readSignIns(db, ids), {
     cache: false,
@@ -43,8 +62,9 @@ export function tokenIdentifier(db: Db, settings: Settings): Identify {
   return async (token) => {
     let claims = verified.get(token);
     if (!claims) {
-      const checking = jwtVerify<{ sid: string; exp: number }>(token, key, { algorithms: ['HS256'] });
+      const checking = jwtVerify<Claims>(token, key, { algorithms: ['HS256'] });
       claims = (await checking.catch(() => null))?.payload;
+      if (claims && claims.gen > 0) await noteReceived(db, claims);
       if (claims) verified.set(token, claims);
     }
     if (!claims || claims.exp * 1000 <= Date.now()) return null;

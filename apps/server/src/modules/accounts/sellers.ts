@@ -1,12 +1,21 @@
-import { conflict, invalidField, isTimeZone } from '@seller-console/domain';
-import type { Account, Seller, SellerProfile, SellerStatus } from '@seller-console/domain/accounts';
+import { invalidField, isTimeZone } from '@seller-console/domain';
+import type { Account, Seller, SellerChanges, SellerProfile, SellerStatus } from '@seller-console/domain/accounts';
 import type { Selectable } from 'kysely';
 import { violates, type Db } from '../../platform/database/connection';
 import type { Identity } from '../../platform/identity';
 import type { SellerScope } from '../../platform/seller-scope';
 import type { SellerTransaction } from '../../platform/seller-transaction';
 import { packedTimeZone } from '../../platform/time-zones';
-import type { SellersTable } from './tables';
+import { moveFeatureEnds } from '../featuring';
+import { regroupSales } from '../statistics';
+import type { ProfileColumns, SellersTable } from './tables';
+import { addMember } from './team';
+
+/** Shows at most half, so that a short reference is not given away whole. */
+function masked(reference: string): string {
+  const characters = [...reference];
+  return `••••${characters.slice(-Math.min(4, Math.floor(characters.length / 2))).join('')}`;
+}
 
 function presentSeller(row: Selectable<SellersTable>): Seller {
   return {
@@ -20,15 +29,20 @@ function presentSeller(row: Selectable<SellersTable>): Seller {
     contactName: row.contact_name,
     phone: row.phone,
     status: row.status,
-    payoutAccountRef: row.payout_account_ref && `••••${row.payout_account_ref.slice(-4)}`,
+    payoutAccountRef: row.payout_account_ref,
     createdAt: row.created_at,
   };
 }
 
-export async function getSeller({ db, seller }: SellerScope): Promise<Seller> {
+export async function getSellerInFull({ db, seller }: SellerScope): Promise<Seller> {
   return presentSeller(
     await db.selectFrom('sellers').selectAll().where('id', '=', seller.id).executeTakeFirstOrThrow(),
   );
+}
+
+export async function getSeller(scope: SellerScope): Promise<Seller> {
+  const seller = await getSellerInFull(scope);
+  return { ...seller, payoutAccountRef: seller.payoutAccountRef && masked(seller.payoutAccountRef) };
 }
 
 export async function getAccount(db: Db, { userId, email, role, seller }: Identity): Promise<Account> {
@@ -36,39 +50,87 @@ export async function getAccount(db: Db, { userId, email, role, seller }: Identi
   return { userId, email, role, seller: record, timeZoneRules: record && packedTimeZone(record.timeZone) };
 }
 
+function checkTimeZone(name: string): void {
+  if (!isTimeZone(name)) throw invalidField('timeZone', 'Choose a time zone, such as Europe/London.');
+}
+
+function refuseUnknownCategory(error: unknown): never {
+  throw violates(error, 'sellers_category') ? invalidField('categoryFocusId', 'Choose a category.') : error;
+}
+
+function profileColumns(profile: SellerProfile): ProfileColumns {
+  return {
+    business_name: profile.businessName,
+    country: profile.country,
+    currency: profile.currency,
+    time_zone: profile.timeZone,
+    category_focus_id: profile.categoryFocusId ?? null,
+    contact_name: profile.contactName,
+    phone: profile.phone,
+  };
+}
+
 export async function registerSeller(
   tx: SellerTransaction,
   userId: string,
   profile: SellerProfile,
 ): Promise<Seller> {
-  if (!isTimeZone(profile.timeZone))
-    throw invalidField('timeZone', 'Choose a time zone, such as Europe/London.');
-  try {
-    await tx.db
-      .insertInto('sellers')
-      .values({
-        id: tx.seller.id,
-        owner_user_id: userId,
-        business_name: profile.businessName,
-        country: profile.country,
-        currency: profile.currency,
-        time_zone: profile.timeZone,
-        category_focus_id: profile.categoryFocusId ?? null,
-        contact_name: profile.contactName,
-        phone: profile.phone,
-      })
-      .execute();
-    await tx.db
-      .insertInto('members')
-      .values({ seller_id: tx.seller.id, user_id: userId, role: 'owner' })
-      .execute();
-  } catch (error) {
-    if (violates(error, 'sellers_category')) throw invalidField('categoryFocusId', 'Choose a category.');
-    if (violates(error, 'members_one_seller'))
-      throw conflict('already_registered', 'This account already has a business.');
-    throw error;
-  }
+  checkTimeZone(profile.timeZone);
+  await tx.db
+    .insertInto('sellers')
+    .values({ id: tx.seller.id, owner_user_id: userId, ...profileColumns(profile) })
+    .execute()
+    .catch(refuseUnknownCategory);
+  await addMember(tx, userId, 'owner');
   tx.announce('seller.registered', { businessName: profile.businessName, country: profile.country });
+  return getSeller(tx);
+}
+
+async function checkCurrencyIsFree({ db, seller }: SellerScope): Promise<void> {
+  const product = await db
+    .selectFrom('products')
+    .select('id')
+    .where('seller_id', '=', seller.id)
+    .limit(1)
+    .executeTakeFirst();
+  if (product) {
+    throw invalidField('currency', 'The currency is fixed once you have a product.', 'currency_fixed');
+  }
+}
+
+/** The caller has already checked the owner's password or code for a new `payoutAccountRef`. */
+export async function updateSeller(
+  tx: SellerTransaction,
+  { payoutAccountRef, ...changes }: Omit<SellerChanges, 'password' | 'code'>,
+): Promise<Seller> {
+  // Waits for everything that pinned the currency and the zone, and holds back what comes next.
+  const before = presentSeller(
+    await tx.db
+      .selectFrom('sellers')
+      .selectAll()
+      .where('id', '=', tx.seller.id)
+      .forUpdate()
+      .executeTakeFirstOrThrow(),
+  );
+  const after = { ...before, ...changes };
+  checkTimeZone(after.timeZone);
+  if (after.currency !== before.currency) await checkCurrencyIsFree(tx);
+  await tx.db
+    .updateTable('sellers')
+    .set({ ...profileColumns(after), payout_account_ref: payoutAccountRef })
+    .where('id', '=', tx.seller.id)
+    .execute()
+    .catch(refuseUnknownCategory);
+
+  tx.seller = { ...tx.seller, currency: after.currency, timeZone: after.timeZone };
+  if (after.timeZone !== before.timeZone) {
+    await moveFeatureEnds(tx);
+    await regroupSales(tx);
+  }
+  if (after.timeZone !== before.timeZone || after.currency !== before.currency) {
+    tx.changed('products', 'offers', 'orders', 'returns', 'payments');
+  }
+  tx.changed('seller');
   return getSeller(tx);
 }
 
