@@ -24,7 +24,10 @@ export async function signInByCode(server: TestServer, email = newAddress()): Pr
 }
 
 /** A signed-in member of the seller's staff. */
-export async function newStaff(server: TestServer, seller: TestSeller): Promise<TestUser & { userId: string }> {
+export async function newStaff(
+  server: TestServer,
+  seller: TestSeller,
+): Promise<TestUser & { userId: string }> {
   const user = await signInByCode(server);
   const { id } = await seller.api(teamApi.invite, { body: { email: user.email } });
   await user.api(teamApi.accept, { params: { id } });

@@ -14,7 +14,10 @@ export const CODE_DIGITS = 6;
 export const CODE_MINUTES = 10;
 export const CODE_TRIES = 5;
 const CODE_FAULT = `Enter the ${CODE_DIGITS} digits from the e-mail.`;
-export const oneTimeCode = z.string(CODE_FAULT).trim().regex(new RegExp(`^\\d{${CODE_DIGITS}}$`), CODE_FAULT);
+export const oneTimeCode = z
+  .string(CODE_FAULT)
+  .trim()
+  .regex(new RegExp(`^\\d{${CODE_DIGITS}}$`), CODE_FAULT);
 
 /** A browser asks for the refresh token as an HttpOnly cookie, out of scripts' reach. */
 const delivery = { useCookie: z.boolean().optional() };

@@ -7,11 +7,26 @@ import { sellerById } from '../../platform/seller-scope';
 import type { Services } from '../../platform/services';
 import { authRoutes } from './auth-routes';
 import { confirmUser } from './confirming';
-import { acceptInvitation, closeInvitation, getStanding, invite, invitingSellerId, mailInvitationsJob, proveAddress } from './invitations';
+import {
+  acceptInvitation,
+  closeInvitation,
+  getStanding,
+  invite,
+  invitingSellerId,
+  mailInvitationsJob,
+  proveAddress,
+} from './invitations';
 import { limitOn } from './limits';
 import type { Claimant } from './passwords';
 import { countryFacts, listTimeZones } from './places';
-import { getAccount, getSeller, getSellerInFull, registerSeller, setSellerStatus, updateSeller } from './sellers';
+import {
+  getAccount,
+  getSeller,
+  getSellerInFull,
+  registerSeller,
+  setSellerStatus,
+  updateSeller,
+} from './sellers';
 import { forgetExpiredJob } from './sweeping';
 import { getTeam, removeStaff } from './team';
 

@@ -21,7 +21,12 @@ interface AuthCall<Body = object> {
 }
 
 const COOKIE = 'refresh_token';
-const COOKIE_OPTIONS = { httpOnly: true, sameSite: 'strict', secure: 'auto', path: '/api/auth' } as const;
+
+function setCookie({ request, reply }: AuthCall, token: string, maxAge: number): void {
+  const secure = request.protocol === 'https';
+  const options = { httpOnly: true, sameSite: 'strict', secure, path: '/api/auth', maxAge } as const;
+  void reply.header('set-cookie', request.server.serializeCookie(COOKIE, token, options));
+}
 
 function claimantOf({ body, request }: AuthCall<{ email: string }>): Claimant {
   return { email: body.email, ip: request.ip };
@@ -51,7 +56,7 @@ async function deliver(call: AuthCall, grant: Grant, inCookie = call.body.useCoo
   const accessToken = await signAccessToken(settings, grant);
   const refreshToken = signRefreshToken(settings, grant);
   if (!inCookie) return { accessToken, refreshToken };
-  void call.reply.setCookie(COOKIE, refreshToken, { ...COOKIE_OPTIONS, maxAge: SESSION_DAYS * 86_400 });
+  setCookie(call, refreshToken, SESSION_DAYS * 86_400);
   return { accessToken };
 }
 
@@ -121,7 +126,7 @@ export function authRoutes(router: Router, services: Services): void {
         endSessions(transaction, live, { id: held.sessionId }).then(() => null),
       );
     }
-    void call.reply.clearCookie(COOKIE, COOKIE_OPTIONS);
+    setCookie(call, '', 0);
     return {};
   });
 }

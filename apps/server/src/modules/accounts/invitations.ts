@@ -26,7 +26,10 @@ export const mailInvitationsJob: Job = {
       .limit(100)
       .execute();
     for (const invitation of unsent) {
-      const triesLeft = await sendMail(settings, invitationMail(invitation.email, invitation.business_name)).then(
+      const triesLeft = await sendMail(
+        settings,
+        invitationMail(invitation.email, invitation.business_name),
+      ).then(
         () => 0,
         (err: unknown) => {
           log.error({ err }, 'mail failed');
@@ -92,12 +95,18 @@ export async function getStanding(db: Db, { userId, email }: Identity): Promise<
       .execute(),
   ]);
   const addressProved = user.proved_at !== null;
-  return { addressProved, hasPassword: user.password_hash !== null, invitations: addressProved ? invitations : [] };
+  return {
+    addressProved,
+    hasPassword: user.password_hash !== null,
+    invitations: addressProved ? invitations : [],
+  };
 }
 
 /** Whoever is signed in and holds the code also made the password, so it stays. */
 export async function proveAddress(db: Db, identity: Identity): Promise<Standing> {
-  await sql`update users set proved_at = coalesce(proved_at, now()) where id = ${identity.userId}`.execute(db);
+  await sql`update users set proved_at = coalesce(proved_at, now()) where id = ${identity.userId}`.execute(
+    db,
+  );
   return getStanding(db, identity);
 }
 

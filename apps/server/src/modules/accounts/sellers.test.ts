@@ -12,10 +12,15 @@ const change = (seller: TestSeller, body: SellerChanges) => seller.api(sellerApi
 test('a change touches only the fields that it names', async () => {
   const seller = await server.newSeller();
   const before = await change(seller, {});
-  expect(await change(seller, { phone: '+44 20 7946 0000' })).toEqual({ ...before, phone: '+44 20 7946 0000' });
+  expect(await change(seller, { phone: '+44 20 7946 0000' })).toEqual({
+    ...before,
+    phone: '+44 20 7946 0000',
+  });
   expect((await change(seller, { categoryFocusId: null })).categoryFocusId).toBeNull();
   expect((await refusalOf(change(seller, { timeZone: 'Mars/Olympus' }))).fields).toHaveProperty('timeZone');
-  expect((await refusalOf(change(seller, { categoryFocusId: seller.id }))).fields).toHaveProperty('categoryFocusId');
+  expect((await refusalOf(change(seller, { categoryFocusId: seller.id }))).fields).toHaveProperty(
+    'categoryFocusId',
+  );
 });
 
 test('a seller cannot approve itself, and a suspended one changes nothing', async () => {
@@ -65,7 +70,9 @@ test('the payout account needs the password or a code, and only the marketplace 
   }
   expect((await seller.api(sellerApi.get, {})).payoutAccountRef).toBeNull();
 
-  expect((await change(seller, { payoutAccountRef, password: seller.password })).payoutAccountRef).toBe('••••5555');
+  expect((await change(seller, { payoutAccountRef, password: seller.password })).payoutAccountRef).toBe(
+    '••••5555',
+  );
   await change(seller, { contactName: 'Front desk' });
   const whole = await server.marketplace(sellerApi.marketplaceGet, { params: { id: seller.id } });
   expect(whole.payoutAccountRef).toBe(payoutAccountRef);
@@ -77,7 +84,10 @@ test('the payout account needs the password or a code, and only the marketplace 
 
 test('zones are listed, and a country suggests its currency and main zone', async () => {
   const { api } = await server.newSeller();
-  expect((await api(placeApi.timeZones, {})).items).toContainEqual({ name: 'Asia/Kolkata', offset: '+05:30' });
+  expect((await api(placeApi.timeZones, {})).items).toContainEqual({
+    name: 'Asia/Kolkata',
+    offset: '+05:30',
+  });
   const suggestions = await Promise.all(
     ['US', 'DE', 'NO', 'GB', 'JP', 'AU', 'CA', 'BV'].map(async (code) => {
       const { currency, timeZones } = await api(placeApi.country, { params: { code } });

@@ -1,5 +1,11 @@
 import { invalidField, isTimeZone } from '@seller-console/domain';
-import type { Account, Seller, SellerChanges, SellerProfile, SellerStatus } from '@seller-console/domain/accounts';
+import type {
+  Account,
+  Seller,
+  SellerChanges,
+  SellerProfile,
+  SellerStatus,
+} from '@seller-console/domain/accounts';
 import type { Selectable } from 'kysely';
 import { violates, type Db } from '../../platform/database/connection';
 import type { Identity } from '../../platform/identity';

@@ -67,7 +67,13 @@ test('a sign-in lapses after 90 days without a refresh', async () => {
 
 test('a token that the server did not sign is refused and ends nothing', async () => {
   const seller = await server.newSeller();
-  for (const refreshToken of ['', 'a.b.c', '\0', seller.refreshToken.replace('.0.', '.7.'), seller.accessToken.slice(0, 200)]) {
+  for (const refreshToken of [
+    '',
+    'a.b.c',
+    '\0',
+    seller.refreshToken.replace('.0.', '.7.'),
+    seller.accessToken.slice(0, 200),
+  ]) {
     expect((await refusalOf(refresh({ accessToken: '', refreshToken }))).status).toBe(401);
   }
   expect((await use(seller)).id).toBe(seller.id);
@@ -75,7 +81,9 @@ test('a token that the server did not sign is refused and ends nothing', async (
 
 test('signing out ends that sign-in and its socket, and no other', async () => {
   const seller = await server.newSeller();
-  const elsewhere = await server.anonymous(authApi.login, { body: { email: seller.email, password: seller.password } });
+  const elsewhere = await server.anonymous(authApi.login, {
+    body: { email: seller.email, password: seller.password },
+  });
   const socket = await seller.connect();
   const dropped = new Promise((resolve) => socket.once('disconnect', resolve));
   await server.anonymous(authApi.logout, { body: { refreshToken: seller.refreshToken } });

@@ -61,5 +61,6 @@ export async function endSessions(
     .returning('id')
     .execute();
   // No rooms at all would mean every socket.
-  if (ended.length > 0) afterCommit(() => live.io.in(ended.map(({ id }) => sessionRoom(id))).disconnectSockets());
+  if (ended.length > 0)
+    afterCommit(() => live.io.in(ended.map(({ id }) => sessionRoom(id))).disconnectSockets());
 }

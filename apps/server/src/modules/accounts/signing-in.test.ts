@@ -54,7 +54,9 @@ describe('passwords', () => {
     const user = await signInByCode(server);
     const { email } = user;
     for (const next of ['the first password', 'the second password']) {
-      await anonymous(authApi.reset, { body: { email, code: await askForCode(server, email), password: next } });
+      await anonymous(authApi.reset, {
+        body: { email, code: await askForCode(server, email), password: next },
+      });
     }
     expect((await refusalOf(user.api(sellerApi.account, {}))).status).toBe(401);
     expect((await refusalOf(login(email, 'the first password'))).status).toBe(401);

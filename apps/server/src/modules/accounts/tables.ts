@@ -29,7 +29,13 @@ declare module '../../platform/database/connection' {
       expires_at: Instant;
     };
     rate_limits: { key: string; points: number; expire: number | null };
-    invitations: { seller_id: string; id: string; email: string; mail_tries_left: number; expires_at: Instant };
+    invitations: {
+      seller_id: string;
+      id: string;
+      email: string;
+      mail_tries_left: number;
+      expires_at: Instant;
+    };
     sellers: SellersTable;
     members: { seller_id: string; user_id: string; role: Role };
   }

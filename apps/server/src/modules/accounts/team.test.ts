@@ -17,7 +17,10 @@ test('only an account that has proved the address sees and takes up an invitatio
   const owner = await server.newSeller({ businessName: 'Quay Supplies' });
   const email = newAddress();
   const { id } = await owner.api(teamApi.invite, { body: { email } });
-  await vi.waitFor(async () => expect((await mailFor(settings.DATA_DIR, email))[0]).toContain('Quay Supplies'), 10_000);
+  await vi.waitFor(
+    async () => expect((await mailFor(settings.DATA_DIR, email))[0]).toContain('Quay Supplies'),
+    10_000,
+  );
 
   const tokens = await server.anonymous(authApi.register, { body: { email, password: 'a long password' } });
   const api = apiClient(server.url, tokens.accessToken);
@@ -39,7 +42,9 @@ test('only an account that has proved the address sees and takes up an invitatio
 test('a withdrawn or expired invitation cannot be taken up, and inviting again renews it', async () => {
   const owner = await server.newSeller();
   const user = await signInByCode(server);
-  const invite = async () => ({ params: { id: (await owner.api(teamApi.invite, { body: { email: user.email } })).id } });
+  const invite = async () => ({
+    params: { id: (await owner.api(teamApi.invite, { body: { email: user.email } })).id },
+  });
 
   const withdrawn = await invite();
   expect((await refusalOf((await server.newSeller()).api(teamApi.withdraw, withdrawn))).status).toBe(404);
@@ -79,7 +84,11 @@ test("staff handle orders, but products, the profile and the team are the owner'
 test('removed staff lose their sign-in, and their socket on another server', async () => {
   const owner = await server.newSeller();
   const staff = await newStaff(server, owner);
-  const socket = io(twin.url, { auth: { token: staff.accessToken }, transports: ['websocket'], reconnection: false });
+  const socket = io(twin.url, {
+    auth: { token: staff.accessToken },
+    transports: ['websocket'],
+    reconnection: false,
+  });
   await new Promise<void>((resolve) => socket.once('connect', resolve));
   const dropped = new Promise((resolve) => socket.once('disconnect', resolve));
 

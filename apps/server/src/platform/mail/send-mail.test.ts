@@ -34,11 +34,16 @@ test('a code goes out over SMTP, a failure is reported, and the same request the
   const email = 'desk@example.test';
   const request = { body: { email }, idempotencyKey: 'code' };
   accepting = false;
-  expect(await refusalOf(anonymous(authApi.code, request))).toMatchObject({ status: 503, code: 'mail_failed' });
+  expect(await refusalOf(anonymous(authApi.code, request))).toMatchObject({
+    status: 503,
+    code: 'mail_failed',
+  });
 
   accepting = true;
   await anonymous(authApi.code, request);
-  expect(received).toEqual([{ to: [email], message: expect.stringContaining('From: Sellers <sellers@example.test>') }]);
+  expect(received).toEqual([
+    { to: [email], message: expect.stringContaining('From: Sellers <sellers@example.test>') },
+  ]);
   const code = codeIn(received.map(({ message }) => message));
   await expect(anonymous(authApi.verify, { body: { email, code } })).resolves.toHaveProperty('accessToken');
 });
