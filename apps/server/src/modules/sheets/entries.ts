@@ -54,14 +54,12 @@ function checked<Value>(column: Column, cell: Cell, rule: z.ZodType<Value>, valu
 
 function units(column: Column, cell: Cell, { currency, mark }: NumberStyle): number {
   const isPrice = column === 'unitPrice';
-  const reading = readNumber(
-    isPrice ? splitCurrency(cell).number : cell,
-    mark,
-    isPrice ? currencyScale(currency) : 0,
-  );
+  const { number, sign } = splitCurrency(cell);
+  if (sign && !isPrice) throw fault(column, cell, 'This is an amount of money, not a quantity.');
+  const reading = readNumber(number, mark, isPrice ? currencyScale(currency) : 0);
   if (reading.ok) return reading.units;
   const problems = {
-    not_a_number: 'This is not a number.',
+    not_a_number: 'This is not a number. Use plain digits.',
     too_many_decimals: isPrice ? `Too many decimals. ${tooManyDecimals(currency)}` : 'Enter a whole number.',
     ambiguous: 'This could mean two numbers. Choose the decimal mark, or leave out thousands separators.',
   };

@@ -61,6 +61,7 @@ describe('what a sheet does', () => {
     ['B,Brass hook,999999999999,1', 'too large'],
     ['B,Brass hook,1.00 EUR,1', 'in USD'],
     ['B,Brass hook,1,two boxes', 'not a number'],
+    ['B,Brass hook,1,$4', 'not a quantity'],
     ['B,Brass hook,1,-4', '0 or more'],
     ['B,Brass hook,1,2.5', 'whole number'],
     ['B,Br,1,1', 'at least 3'],
@@ -127,6 +128,12 @@ describe('the forms that sheets come in', () => {
       '007': { name: 'Crème brûlée à la vanille', unitPrice: '1204.50', stock: 2400 },
       '7': { unitPrice: '3.20', stock: 9 },
     });
+  });
+
+  test('full-width digits and signs', async () => {
+    const seller = await server.newSeller({ currency: 'JPY' });
+    await importSheet(seller, lines('\uFEFFSKU,Name,Price,Stock', 'A,抹茶茶碗,￥１，２００,３５'));
+    expect((await productsBySku(seller)).A).toMatchObject({ name: '抹茶茶碗', unitPrice: '1200', stock: 35 });
   });
 
   test('a number that could mean two things waits for the decimal mark', async () => {

@@ -9,14 +9,17 @@ import type { Cell } from './grid';
 
 const MARKS: DecimalMark[] = ['.', ','];
 const CURRENCY = /^([A-Z]{0,2}\p{Sc}|[A-Z]{3})?\s*(.*?)\s*(\p{Sc}|[A-Z]{3})?$/su;
+/** The digits, marks and currency signs of East Asian keyboards. */
+const FULL_WIDTH = /[\uFF01-\uFF5E\uFFE0-\uFFE6]/g;
 const MAX_NUMBER_LENGTH = 60;
 
 /** Parts "$0.42" or "12,50 EUR" into the number and its currency sign or code. */
 export function splitCurrency(cell: Cell): { number: Cell; sign?: string } {
   if (typeof cell !== 'string' || cell.length > MAX_NUMBER_LENGTH) return { number: cell };
-  const [, before, number = '', after] = CURRENCY.exec(cell) ?? [];
+  const text = cell.replace(FULL_WIDTH, (character) => character.normalize('NFKC'));
+  const [, before, number = '', after] = CURRENCY.exec(text) ?? [];
   const sign = before ?? after;
-  return sign && (isCurrency(sign) || /\p{Sc}/u.test(sign)) ? { number, sign } : { number: cell };
+  return sign && (isCurrency(sign) || /\p{Sc}/u.test(sign)) ? { number, sign } : { number: text };
 }
 
 /** The decimal marks under which the text is a well-formed number. */

@@ -23,7 +23,8 @@ export function readCsv(bytes: Buffer, isHeading: (title: string) => boolean): G
   if (!iconv.encodingExists(encoding))
     throw unreadable('This file cannot be read. Save it as CSV UTF-8 or XLSX.');
   const text = iconv.decode(bytes, encoding).replace(/\r\n?/g, '\n');
-  if (text.includes('\0')) throw unreadable('This is not a CSV or XLSX file. Save it as one of those.');
+  if (text.includes('\0'))
+    throw unreadable('This file holds binary data, not a table. Save it as CSV or XLSX.');
 
   const delimiter = delimiterOf(text, isHeading);
   const rows: GridRow[] = [];

@@ -1,3 +1,4 @@
+import { foldCase } from '@seller-console/domain';
 import { FORMULA } from '../../platform/http/csv';
 import { cellText, isFilled, type Cell, type GridRow } from './grid';
 import { HEADINGS, type Column, type Layout } from './headings';
@@ -55,7 +56,8 @@ async function htmlReader(): Promise<(html: Cell | undefined) => string> {
 /** Shopify names a product on its first row only. The rows after it are its variants, or just its images. */
 async function shopifyRecords(layout: Layout): Promise<SheetRecord[]> {
   const [read, plainText] = [recordReader(layout), await htmlReader()];
-  const handleOf = textReader(layout, 'Handle', 'URL handle');
+  const writtenHandle = textReader(layout, 'Handle', 'URL handle');
+  const handleOf = (row: GridRow): string => foldCase(writtenHandle(row));
   const optionsOf = [1, 2, 3].map((number) => textReader(layout, `Option${number} Value`));
   const products = new Map<string, SheetRecord['cells']>();
   return layout.rows.flatMap((row) => {
