@@ -1,32 +1,32 @@
-import { parseAmount } from '@seller-console/domain';
+import type { OrderDetail } from '@seller-console/domain/orders';
 import { paymentApi, payoutApi } from '@seller-console/domain/payments';
-import { lockOrder } from '../../src/modules/orders';
-import { recordRefund } from '../../src/modules/payments';
-import { newId } from '../../src/platform/ids';
-import { sellerById } from '../../src/platform/seller-scope';
-import { SYSTEM_ACTOR, transactForSeller } from '../../src/platform/seller-transaction';
-import type { TestServer } from './test-server';
+import { refundApi, type ReturnRequest } from '@seller-console/domain/returns';
+import type { Marketplace } from './marketplace';
+import { returnFixtures } from './returns';
 
 /** A new seller, with short ways to earn, refund and pay out. */
-export async function earningSeller(server: TestServer, profile?: Parameters<TestServer['newSeller']>[0]) {
+export async function earningSeller(server: Marketplace, profile?: Parameters<Marketplace['newSeller']>[0]) {
   const seller = await server.newSeller(profile);
   const product = await seller.product({ stock: 1_000_000 });
-  const context = await sellerById(server.services.db, seller.id);
+  const returns = returnFixtures(server);
+  const received = new Map<string, Promise<ReturnRequest>>();
   return {
     ...seller,
     /** A delivered order, with no fee unless told otherwise. */
     earn: (subtotal: string, fields?: Parameters<typeof seller.deliveredOrder>[1]) =>
       seller.deliveredOrder([[product, 1, subtotal]], { feeAmount: '0', ...fields }),
-    /** The ledger's side of a refund that the payment service has paid. */
-    refund: (order: { id: string }, amount: string) =>
-      transactForSeller(server.services, { seller: context, actor: SYSTEM_ACTOR }, async (tx) => {
-        await lockOrder(tx, order.id);
-        await recordRefund(tx, {
-          id: newId(),
-          orderId: order.id,
-          amount: parseAmount(amount, context.currency),
-        });
-      }),
+    /** Needs a payment service. The first refund on an order has it returned. */
+    async refund(order: OrderDetail, amount: string) {
+      if (!received.has(order.id)) {
+        const request = returns.request(order, { requestedAt: order.deliveredAt! });
+        received.set(
+          order.id,
+          request.then((requested) => returns.receive(seller, requested)),
+        );
+      }
+      const { id: returnId } = await received.get(order.id)!;
+      return seller.api(refundApi.create, { body: { returnId, amount } });
+    },
     schedule: (scheduledFor = '2027-02-05', orders?: { id: string }[]) =>
       server.marketplace(payoutApi.schedule, {
         body: { sellerId: seller.id, scheduledFor, orderIds: orders?.map((order) => order.id) },

@@ -102,6 +102,14 @@ export const payoutApi = {
     query: pageQuery,
     response: pageSchema(payoutLineSchema),
   }),
+  due: endpoint({
+    method: 'GET',
+    path: '/marketplace/payouts',
+    summary: 'The scheduled payouts of all sellers, earliest first and without their order ids',
+    access: 'marketplace',
+    query: pageQuery.extend({ dueBy: date.optional() }),
+    response: pageSchema(payoutSchema),
+  }),
   schedule: endpoint({
     ...byMarketplace,
     path: '/marketplace/payouts',

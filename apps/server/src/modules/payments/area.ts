@@ -6,7 +6,7 @@ import { auditPayments } from './audit';
 import { paymentsSummary } from './balance';
 import { listOverdueOrders } from './overdue';
 import { failPayout, payPayout, schedulePayout } from './payouts';
-import { getPayout, listPayoutLines, listPayouts, presentPayout } from './reading';
+import { getPayout, listDuePayouts, listPayoutLines, listPayouts, presentPayout } from './reading';
 import { statementLines, statementSummary } from './statement';
 import { statementFile } from './statement-file';
 
@@ -31,6 +31,7 @@ export const paymentsArea: Area = {
     );
     router.read(payoutApi.lines, (scope, { params, query }) => listPayoutLines(scope, params.id, query));
 
+    router.handle(payoutApi.due, ({ query }) => listDuePayouts(db, query));
     router.handle(payoutApi.schedule, async (call) => {
       const seller = await sellerById(db, call.body.sellerId);
       return call.write(async (tx) => presentPayout(tx, await schedulePayout(tx, call.body)), seller);

@@ -4,10 +4,11 @@ import { nextPayoutDay, paymentApi, payoutApi } from '@seller-console/domain/pay
 import { sql } from 'kysely';
 import { describe, expect, test } from 'vitest';
 import { earningSeller } from '../../../test/support/payouts';
-import { refusalOf, testServer } from '../../../test/support/test-server';
+import { refundingServer } from '../../../test/support/refunding-server';
+import { refusalOf } from '../../../test/support/test-server';
 import { payoutCarrying } from '.';
 
-const server = await testServer();
+const server = await refundingServer();
 const { db } = server.services;
 
 describe('the balance', () => {
@@ -276,6 +277,24 @@ describe('reading', () => {
     expect((await refusalOf(seller.api(payoutApi.lines, { params, query: { cursor: 'x' } }))).status).toBe(
       400,
     );
+  });
+
+  test('the back office finds the payouts that are due, each in its own currency', async () => {
+    const [dollars, yen] = [await earningSeller(server), await earningSeller(server, { currency: 'JPY' })];
+    const days = [
+      [dollars, '2020-01-03'],
+      [yen, '2020-01-02'],
+      [yen, '2020-01-01'],
+      [yen, '2020-01-04'],
+    ] as const;
+    const payouts = [];
+    for (const [seller, day] of days) payouts.push(await seller.schedule(day, [await seller.earn('5')]));
+    await yen.pay(payouts[2]!);
+
+    const dueBy = '2020-01-03';
+    const first = await server.marketplace(payoutApi.due, { query: { dueBy, limit: 1 } });
+    const rest = await server.marketplace(payoutApi.due, { query: { dueBy, cursor: first.nextCursor! } });
+    expect([...first.items, ...rest.items].map((payout) => payout.amount)).toEqual(['5', '5.00']);
   });
 
   test("a seller cannot see another's payout, be paid for its orders, or run a payout", async () => {

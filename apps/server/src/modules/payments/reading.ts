@@ -1,8 +1,9 @@
 import { date, formatAmount, id, MAX_PAGE, notFound } from '@seller-console/domain';
-import type { Minor, Page, PageQuery } from '@seller-console/domain';
+import type { LocalDate, Minor, Page, PageQuery } from '@seller-console/domain';
 import type { CarryingPayout, Payout, PayoutDetail, PayoutLine } from '@seller-console/domain/payments';
 import { sql, type Expression, type RawBuilder } from 'kysely';
 import * as z from 'zod';
+import type { Db } from '../../platform/database/connection';
 import { readCursor, toPage } from '../../platform/database/paging';
 import type { SellerScope } from '../../platform/seller-scope';
 import type { PayoutRow } from './tables';
@@ -36,8 +37,7 @@ async function orderIdsOf({ db, seller }: SellerScope, payoutId: string): Promis
   return rows[0]?.ids ?? [];
 }
 
-export async function presentPayout(scope: SellerScope, row: PayoutRow, brief = false): Promise<Payout> {
-  const { currency } = scope.seller;
+function presentBrief(row: PayoutRow, currency: string): Payout {
   return {
     id: row.id,
     sellerId: row.seller_id,
@@ -49,28 +49,44 @@ export async function presentPayout(scope: SellerScope, row: PayoutRow, brief = 
     refunds: formatAmount(row.refunds, currency),
     currency,
     orderCount: row.order_count,
-    orderIds: brief ? undefined : await orderIdsOf(scope, row.id),
     failureReason: row.failure_reason,
     paidAt: row.paid_at,
     createdAt: row.created_at,
   };
 }
 
+export async function presentPayout(scope: SellerScope, row: PayoutRow, brief = false): Promise<Payout> {
+  const payout = presentBrief(row, scope.seller.currency);
+  return brief ? payout : { ...payout, orderIds: await orderIdsOf(scope, row.id) };
+}
+
+const placeByDate = z.tuple([date, id]);
+const placeOf = (row: PayoutRow): z.input<typeof placeByDate> => [row.scheduled_for, row.id];
+
+/** What the back office has to pay, for all sellers. */
+export async function listDuePayouts(
+  db: Db,
+  { cursor, limit, dueBy }: PageQuery & { dueBy?: LocalDate },
+): Promise<Page<Payout>> {
+  const [afterDate, afterId] = readCursor(cursor, placeByDate) ?? ['-infinity', BEFORE_ALL_IDS];
+  const { rows } = await sql<PayoutRow & { currency: string }>`
+    select *, (select currency from sellers where sellers.id = seller_id) from payouts
+    where status = 'scheduled' and (scheduled_for, id) > (${afterDate}, ${afterId})
+      and scheduled_for <= ${dueBy ?? 'infinity'}
+    order by scheduled_for, id limit ${limit + 1}`.execute(db);
+  return toPage(rows, limit, placeOf, (row) => presentBrief(row, row.currency));
+}
+
 export async function listPayouts(
   scope: SellerScope,
   { cursor, limit, brief }: PageQuery & { brief: boolean },
 ): Promise<Page<Payout>> {
-  const after = readCursor(cursor, z.tuple([date, id]));
+  const after = readCursor(cursor, placeByDate);
   const { rows } = await sql<PayoutRow>`
     select * from payouts where seller_id = ${scope.seller.id}
       ${after ? sql`and (scheduled_for, id) < (${after[0]}, ${after[1]})` : sql``}
     order by scheduled_for desc, id desc limit ${limit + 1}`.execute(scope.db);
-  const { items, nextCursor } = toPage(
-    rows,
-    limit,
-    (row) => [row.scheduled_for, row.id],
-    (row) => presentPayout(scope, row, brief),
-  );
+  const { items, nextCursor } = toPage(rows, limit, placeOf, (row) => presentPayout(scope, row, brief));
   return { items: await Promise.all(items), nextCursor };
 }
 

@@ -3,9 +3,10 @@ import { statementApi } from '@seller-console/domain/payments';
 import Papa from 'papaparse';
 import { expect, test } from 'vitest';
 import { earningSeller } from '../../../test/support/payouts';
-import { refusalOf, testServer } from '../../../test/support/test-server';
+import { refundingServer } from '../../../test/support/refunding-server';
+import { refusalOf } from '../../../test/support/test-server';
 
-const server = await testServer();
+const server = await refundingServer();
 const seller = await earningSeller(server, { timeZone: 'Asia/Tokyo' });
 const placedAt = '2026-03-01T00:00:00Z';
 const earn = (subtotal: string, deliveredAt: string, buyerCompany = 'Harbour Stores') =>

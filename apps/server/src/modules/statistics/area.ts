@@ -1,6 +1,7 @@
 import { statisticsApi } from '@seller-console/domain/statistics';
 import type { Area } from '../../platform/area';
 import { inSnapshot } from '../../platform/database/transaction';
+import { auditSales } from './audit';
 import { foldSalesJob } from './recording';
 import { salesReport } from './report';
 
@@ -11,4 +12,5 @@ export const statisticsArea: Area = {
     );
   },
   jobs: [foldSalesJob],
+  audit: auditSales,
 };

@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { formatAmount, sum } from '@seller-console/domain';
+import { sellerApi } from '@seller-console/domain/accounts';
 import { orderApi } from '@seller-console/domain/orders';
 import { categoryApi } from '@seller-console/domain/products';
 import { period, periodStart, statisticsApi, type StatisticsQuery } from '@seller-console/domain/statistics';
@@ -8,8 +9,7 @@ import { sql } from 'kysely';
 import { expect, test } from 'vitest';
 import { refusalOf, testServer } from '../../../test/support/test-server';
 import { sellerById } from '../../platform/seller-scope';
-import { SYSTEM_ACTOR, transactForSeller } from '../../platform/seller-transaction';
-import { regroupSales, salesOnDates } from '.';
+import { salesOnDates } from '.';
 import { foldSalesJob } from './recording';
 
 const server = await testServer();
@@ -133,16 +133,7 @@ test("an order falls on the seller's day, and history regroups with the time zon
     salesOnDates({ db, seller: await sellerById(db, seller.id) }, ['2026-03-31', '2026-04-01']);
   expect(await sales()).toEqual([0, 10_000]);
 
-  const moved = { ...(await sellerById(db, seller.id)), timeZone: 'America/Los_Angeles' };
-  await transactForSeller(server.services, { seller: moved, actor: SYSTEM_ACTOR }, async (tx) => {
-    await sql`select from sellers where id = ${seller.id} for update`.execute(tx.db);
-    await tx.db
-      .updateTable('sellers')
-      .set({ time_zone: moved.timeZone })
-      .where('id', '=', seller.id)
-      .execute();
-    await regroupSales(tx);
-  });
+  await seller.api(sellerApi.update, { body: { timeZone: 'America/Los_Angeles' } });
   expect(await sales()).toEqual([10_000, 0]);
 });
 

@@ -17,6 +17,7 @@ create table payouts (
 create index payouts_by_id on payouts (id);
 create index payouts_by_date on payouts (seller_id, scheduled_for, id);
 create index payouts_scheduled on payouts (seller_id, scheduled_for, id) where status = 'scheduled';
+create index payouts_due on payouts (scheduled_for, id) where status = 'scheduled';
 
 create table ledger_entries (
   seller_id uuid not null,
