@@ -87,12 +87,11 @@ async function readHeads(
   const productId = await productWithSku(scope, q);
   if (!productId) return (await byText.execute(scope.db)).rows;
 
-  const bySku = sql`
-    select ${HEAD} from orders join (
-      select distinct seller_id, placed_at, order_id as id from order_lines
-      where ${all([...stretch(scope, filter, after, sql`order_id`), sql`product_id = ${productId}`])}
-    ) as sold using (seller_id, placed_at, id)
-    where ${all([sql`true`, ...kind])} ${firstRows}`;
+  // With nothing else to test, the page can be cut from the product's own index, however often it has sold.
+  const bySku = matching(sql`(placed_at, id) in (
+    select ${kind.length === 0 ? sql`distinct` : sql``} placed_at, order_id as id from order_lines
+    where ${all([...stretch(scope, filter, after, sql`order_id`), sql`product_id = ${productId}`])}
+    ${kind.length === 0 ? firstRows : sql``})`);
   return (await sql<OrderHead>`(${byText}) union (${bySku}) ${firstRows}`.execute(scope.db)).rows;
 }
 
