@@ -26,11 +26,14 @@ export async function createDatabase(): Promise<string> {
 }
 
 /** Call at the top of a test file. The server stops when the file ends, and its audit must then be clean. */
-export async function testServer(environment: Record<string, string> = {}): Promise<TestServer> {
+export async function testServer(
+  environment: Record<string, string> = {},
+  webRoot?: string,
+): Promise<TestServer> {
   const dataDir = await mkdtemp(path.join(os.tmpdir(), 'seller-console-test-'));
   const databaseUrl = environment.DATABASE_URL ?? (await createDatabase());
   const settings = loadSettings({ DATA_DIR: dataDir, PORT: '0', LOG_LEVEL: 'error', ...environment });
-  const server = await startServer({ settings, databaseUrl, checkAnswers: true });
+  const server = await startServer({ settings, databaseUrl, webRoot, checkAnswers: true });
   const audit = async () =>
     (await Promise.all(AREAS.map((area) => area.audit?.(server.services.db) ?? []))).flat();
   afterAll(async () => {

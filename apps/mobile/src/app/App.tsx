@@ -1,0 +1,55 @@
+import '@/services/i18n';
+import { QueryClientProvider } from '@tanstack/react-query';
+import { PersistQueryClientProvider } from '@tanstack/react-query-persist-client';
+import { StatusBar } from 'expo-status-bar';
+import { useEffect, useMemo, type ReactElement, type ReactNode } from 'react';
+import { View } from 'react-native';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
+import { ToastHost } from '@/components/toast/ToastHost';
+import { useLayout } from '@/hooks/useLayout';
+import { useTheme } from '@/hooks/useTheme';
+import { watchConnectivity } from '@/services/connectivity';
+import { startCrashReports } from '@/services/crash-reports';
+import { persistenceFor, queryClient } from '@/services/query-cache';
+import { restoreSession } from '@/services/session';
+import { SellerContext, useSession } from '@/services/session-store';
+import { Navigation } from './Navigation';
+import { useFontsReady } from './useFontsReady';
+
+startCrashReports();
+
+function Cache({ userId, children }: { userId?: string; children: ReactNode }): ReactElement {
+  const persistence = useMemo(() => userId && persistenceFor(userId), [userId]);
+  return persistence ? (
+    <PersistQueryClientProvider key={userId} client={queryClient} persistOptions={persistence}>
+      {children}
+    </PersistQueryClientProvider>
+  ) : (
+    <QueryClientProvider client={queryClient}>{children}</QueryClientProvider>
+  );
+}
+
+export function App(): ReactElement {
+  const { ready, account } = useSession();
+  const fontsReady = useFontsReady();
+  const { wide } = useLayout();
+  const backgroundColor = useTheme().page;
+  useEffect(() => void restoreSession(), []);
+  useEffect(watchConnectivity, []);
+
+  return (
+    <SafeAreaProvider>
+      <StatusBar style={wide && account?.seller ? 'auto' : 'light'} />
+      <View style={{ flex: 1, backgroundColor }}>
+        {ready && fontsReady && (
+          <Cache userId={account?.userId}>
+            <SellerContext value={account?.seller ?? null}>
+              <Navigation account={account} />
+            </SellerContext>
+          </Cache>
+        )}
+      </View>
+      <ToastHost />
+    </SafeAreaProvider>
+  );
+}

@@ -1,0 +1,102 @@
+import { useIsFocused, useNavigation } from '@react-navigation/native';
+import { useEffect, type ReactElement, type ReactNode } from 'react';
+import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { size, space } from '@/constants/theme';
+import { useLayout } from '@/hooks/useLayout';
+import { themedStyles } from '@/hooks/useTheme';
+import { OfflineBanner } from './OfflineBanner';
+import { OVERLAP, ScreenHeader, type HeaderProps } from './ScreenHeader';
+import { Column, Row } from './Stack';
+
+interface ScreenProps extends HeaderProps {
+  /** A card or segments that reach up over the banner. It does not scroll, so keep it short. */
+  overlap?: ReactNode;
+  /** Search and filters, fixed above the content. */
+  toolbar?: ReactNode;
+  /** The main buttons, fixed at the bottom. */
+  footer?: ReactNode;
+  /** "page" and the narrower "form" scroll with margins; "fill" is for a List or a split view. */
+  body?: 'page' | 'form' | 'fill';
+  children: ReactNode;
+}
+
+export function Screen({
+  overlap,
+  toolbar,
+  footer,
+  body = 'page',
+  children,
+  ...header
+}: ScreenProps): ReactElement {
+  const styles = useStyles();
+  const { wide, gutter } = useLayout();
+  const insets = useSafeAreaInsets();
+  const navigation = useNavigation();
+  const focused = useIsFocused();
+  useEffect(() => navigation.setOptions({ title: header.title }), [navigation, header.title]);
+  const margins = { paddingHorizontal: gutter };
+
+  return (
+    <KeyboardAvoidingView behavior="padding" style={styles.page}>
+      <View style={[styles.column, { marginBottom: header.level === 'tab' && !wide ? 0 : insets.bottom }]}>
+        <ScreenHeader {...header} overlapped={Boolean(overlap)} />
+        {overlap && (
+          <View style={{ marginTop: -OVERLAP, paddingHorizontal: gutter + (wide ? space.lg : 0) }}>
+            {overlap}
+          </View>
+        )}
+        {focused && <OfflineBanner />}
+        {toolbar && (
+          <Column gap="xs" style={[margins, styles.toolbar]}>
+            {toolbar}
+          </Column>
+        )}
+        {body === 'fill' ? (
+          <View style={styles.fill}>{children}</View>
+        ) : (
+          <ScrollView
+            tabIndex={0}
+            keyboardShouldPersistTaps="handled"
+            contentContainerStyle={[margins, styles.content, body === 'form' && styles.form]}
+          >
+            {children}
+          </ScrollView>
+        )}
+        {footer && (
+          <Row wrap justify="flex-end" style={[margins, styles.footer]}>
+            {footer}
+          </Row>
+        )}
+      </View>
+    </KeyboardAvoidingView>
+  );
+}
+
+/** A list beside the record chosen in it, for a desktop. */
+export function SplitView({ list, detail }: { list: ReactNode; detail: ReactNode }): ReactElement {
+  const styles = useStyles();
+  return (
+    <Row gap="lg" align="stretch" grow style={styles.split}>
+      <View style={styles.listPane}>{list}</View>
+      <View style={styles.fill}>{detail}</View>
+    </Row>
+  );
+}
+
+const useStyles = themedStyles((theme) => ({
+  page: { flex: 1, backgroundColor: theme.page },
+  column: { flex: 1, width: '100%', maxWidth: size.page, alignSelf: 'center' },
+  fill: { flex: 1, minWidth: 0 },
+  toolbar: { paddingTop: space.md },
+  content: { gap: space.md, paddingTop: space.md, paddingBottom: space.xl },
+  form: { width: '100%', maxWidth: size.form, alignSelf: 'center' },
+  footer: {
+    paddingVertical: space.md,
+    backgroundColor: theme.card,
+    borderTopWidth: 1,
+    borderColor: theme.border,
+  },
+  split: { paddingHorizontal: space.xl },
+  listPane: { width: '42%', maxWidth: size.listPane },
+}));

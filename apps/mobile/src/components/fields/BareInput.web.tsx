@@ -1,0 +1,1 @@
+export { TextInput as BareInput } from 'react-native';

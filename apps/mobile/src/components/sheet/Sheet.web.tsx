@@ -1,0 +1,53 @@
+import type { ReactElement } from 'react';
+import { Modal, ScrollView, StyleSheet, View } from 'react-native';
+import { radius, size, space } from '@/constants/theme';
+import { useLayout } from '@/hooks/useLayout';
+import { themedStyles } from '@/hooks/useTheme';
+import { Row } from '../Stack';
+import { SheetHeader, type SheetProps } from './SheetHeader';
+
+/** A browser needs a focus trap and Escape more than a drag gesture, and is spared the gesture libraries. */
+export function Sheet(props: SheetProps): ReactElement | null {
+  const { visible, title, onClose, children, footer } = props;
+  const styles = useStyles();
+  const { wide } = useLayout();
+  if (!visible) return null;
+  return (
+    <Modal transparent aria-label={title} onRequestClose={onClose}>
+      <View style={[styles.scrim, wide && styles.centred]}>
+        <View
+          style={StyleSheet.absoluteFill}
+          onStartShouldSetResponder={() => true}
+          onResponderRelease={onClose}
+        />
+        <View style={[styles.panel, wide && styles.dialog]}>
+          <View style={styles.margins}>
+            <SheetHeader {...props} />
+          </View>
+          <ScrollView contentContainerStyle={[styles.margins, styles.content]}>{children}</ScrollView>
+          {footer && (
+            <Row wrap justify="flex-end" style={styles.margins}>
+              {footer}
+            </Row>
+          )}
+        </View>
+      </View>
+    </Modal>
+  );
+}
+
+const useStyles = themedStyles((theme) => ({
+  scrim: { flex: 1, justifyContent: 'flex-end', backgroundColor: theme.scrim },
+  centred: { justifyContent: 'center', alignItems: 'center' },
+  panel: {
+    maxHeight: '92%',
+    gap: space.sm,
+    paddingVertical: space.lg,
+    backgroundColor: theme.card,
+    borderTopLeftRadius: radius.sheet,
+    borderTopRightRadius: radius.sheet,
+  },
+  dialog: { width: size.dialog, borderRadius: radius.sheet, paddingHorizontal: space.sm },
+  margins: { paddingHorizontal: space.lg },
+  content: { gap: space.md, paddingVertical: space.xs },
+}));

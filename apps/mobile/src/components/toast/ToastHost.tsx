@@ -1,0 +1,1 @@
+export { Toasts as ToastHost } from './Toasts';

@@ -1,0 +1,3 @@
+export default function ReplySender(): null {
+  return null;
+}

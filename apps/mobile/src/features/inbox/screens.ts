@@ -1,0 +1,15 @@
+import type { Screens } from '@/lib/routes';
+
+declare module '@/lib/routes' {
+  interface TabParams {
+    Inbox: { filter?: string; id?: string } | undefined;
+  }
+  interface StackParams {
+    Thread: { id: string };
+  }
+}
+
+export const inboxScreens: Screens = {
+  Inbox: { path: 'inbox', load: () => import('./InboxScreen') },
+  Thread: { path: 'inbox/:id', load: () => import('./ThreadScreen'), under: 'Inbox' },
+};

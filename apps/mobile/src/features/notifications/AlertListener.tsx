@@ -1,0 +1,3 @@
+export default function AlertListener(): null {
+  return null;
+}

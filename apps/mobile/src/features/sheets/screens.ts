@@ -1,0 +1,11 @@
+import type { Screens } from '@/lib/routes';
+
+declare module '@/lib/routes' {
+  interface StackParams {
+    ImportSheet: undefined;
+  }
+}
+
+export const sheetsScreens: Screens = {
+  ImportSheet: { path: 'import', load: () => import('./ImportSheetScreen'), under: 'Inventory' },
+};

@@ -1,0 +1,58 @@
+import type { Endpoint, Page, RequestOf, RequestParts, ResponseOf } from '@seller-console/domain';
+import { keepPreviousData, useInfiniteQuery, useQuery } from '@tanstack/react-query';
+import type { InfiniteData, QueryKey, UseInfiniteQueryResult, UseQueryResult } from '@tanstack/react-query';
+import { useMemo } from 'react';
+import { api, type ApiInput } from '@/services/api';
+
+interface ReadOptions {
+  enabled?: boolean;
+  /** Shows the last answer until the new one comes, as while typing a search. */
+  keepPrevious?: boolean;
+}
+
+export type ItemOf<E> = ResponseOf<E> extends Page<infer Item> ? Item : never;
+export type ApiList<E> = UseInfiniteQueryResult<InfiniteData<ResponseOf<E>>> & { items: ItemOf<E>[] };
+
+/** With no input, the prefix of every key of that endpoint. A paged list's key ends in "pages". */
+export function keyOf(endpoint: Endpoint, { params, query }: RequestParts = {}): QueryKey {
+  return params || query ? [endpoint.path, { params, query }] : [endpoint.path];
+}
+
+/** A cached read that follows the endpoint's topics live. */
+export function useApi<E extends Endpoint>(
+  endpoint: E,
+  input: RequestOf<E>,
+  { enabled, keepPrevious }: ReadOptions = {},
+): UseQueryResult<ResponseOf<E>> {
+  return useQuery<ResponseOf<E>>({
+    queryKey: keyOf(endpoint, input),
+    queryFn: () => api(endpoint, input as ApiInput<E>),
+    meta: { topics: endpoint.topics },
+    placeholderData: keepPrevious ? (keepPreviousData as never) : undefined,
+    enabled,
+  });
+}
+
+/** The same for a list that pages by cursor. */
+export function useApiList<E extends Endpoint>(
+  endpoint: E,
+  input: RequestOf<E>,
+  { enabled, keepPrevious }: ReadOptions = {},
+): ApiList<E> {
+  const list = useInfiniteQuery({
+    queryKey: [...keyOf(endpoint, input), 'pages'],
+    queryFn: ({ pageParam }) =>
+      api(endpoint, {
+        ...input,
+        query: { ...((input as RequestParts).query as object), cursor: pageParam },
+      } as ApiInput<E>),
+    initialPageParam: null as string | null,
+    getNextPageParam: (page) => (page as Page<unknown>).nextCursor,
+    meta: { topics: endpoint.topics },
+    placeholderData: keepPrevious ? keepPreviousData : undefined,
+    enabled,
+  });
+  const pages = list.data?.pages as Page<ItemOf<E>>[] | undefined;
+  const items = useMemo(() => pages?.flatMap((page) => page.items) ?? [], [pages]);
+  return { ...list, items } as ApiList<E>;
+}

@@ -1,0 +1,3 @@
+const nothing = (): void => undefined;
+
+export const haptics = { tick: nothing, success: nothing, error: nothing };

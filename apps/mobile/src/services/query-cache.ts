@@ -1,0 +1,90 @@
+import { Refusal, type Topic } from '@seller-console/domain';
+import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
+import { QueryClient, type InfiniteData, type Query } from '@tanstack/react-query';
+import type { PersistedClient, PersistQueryClientOptions } from '@tanstack/react-query-persist-client';
+import { accountStorage } from './account-storage';
+
+export const CACHE_KEY = 'cache';
+/** Raise it when an answer's shape changes, so that no screen is fed the old one. */
+const CACHE_FORMAT = '1';
+const CACHE_AGE_MS = 14 * 86_400_000;
+/** Android refuses a stored value over 2 MB. */
+const MAX_CACHE_CHARACTERS = 1_000_000;
+const PAGES_KEPT = 2;
+
+export const queryClient = new QueryClient({
+  defaultOptions: {
+    queries: {
+      staleTime: 30_000,
+      gcTime: CACHE_AGE_MS,
+      retry: (failures, error) => failures < 2 && !(error instanceof Refusal),
+    },
+    // The default would hold a write made offline and replay it later.
+    mutations: { networkMode: 'always', gcTime: 0 },
+  },
+});
+
+const staleTopics = new Set<Topic>();
+let refetching: Promise<void> | undefined;
+
+async function refetchStaleTopics(): Promise<void> {
+  while (staleTopics.size > 0) {
+    const topics = [...staleTopics];
+    staleTopics.clear();
+    const predicate = (query: Query): boolean =>
+      ((query.meta?.topics ?? []) as Topic[]).some((topic) => topics.includes(topic));
+    // An answer already on its way may be from before the change.
+    await queryClient.cancelQueries({ predicate });
+    await queryClient.invalidateQueries({ predicate });
+  }
+}
+
+/** Fetches again what depends on these topics, one round at a time, so a stream of changes starves nothing. */
+export function refreshTopics(topics: readonly Topic[]): Promise<void> {
+  topics.forEach((topic) => staleTopics.add(topic));
+  refetching ??= refetchStaleTopics().finally(() => (refetching = undefined));
+  return refetching;
+}
+
+function firstPages(data: unknown): unknown {
+  const { pages, pageParams } = (data ?? {}) as Partial<InfiniteData<unknown>>;
+  return pages && pageParams
+    ? { pages: pages.slice(0, PAGES_KEPT), pageParams: pageParams.slice(0, PAGES_KEPT) }
+    : data;
+}
+
+/** Keeps the most recently fetched answers that fit. Each is stored as stale, to be fetched again when shown. */
+export function serializeCache(client: PersistedClient): string {
+  const newestFirst = [...client.clientState.queries].sort(
+    (a, b) => b.state.dataUpdatedAt - a.state.dataUpdatedAt,
+  );
+  const kept: string[] = [];
+  let room = MAX_CACHE_CHARACTERS;
+  for (const { state, promise, ...query } of newestFirst) {
+    const settled = { status: 'success', error: null, fetchFailureReason: null, isInvalidated: true };
+    const text = JSON.stringify({ ...query, state: { ...state, ...settled, data: firstPages(state.data) } });
+    if (text.length > room) continue;
+    room -= text.length;
+    kept.push(text);
+  }
+  const { timestamp, buster } = client;
+  return `{"timestamp":${timestamp},"buster":"${buster}","clientState":{"mutations":[],"queries":[${kept.join()}]}}`;
+}
+
+export function persistenceFor(userId: string): Omit<PersistQueryClientOptions, 'queryClient'> {
+  return {
+    persister: createAsyncStoragePersister({
+      storage: accountStorage(userId),
+      key: CACHE_KEY,
+      serialize: serializeCache,
+      throttleTime: 500,
+    }),
+    maxAge: CACHE_AGE_MS,
+    buster: CACHE_FORMAT,
+    // Also those whose last fetch failed, or one start without a server would empty the cache.
+    dehydrateOptions: {
+      shouldDehydrateQuery: (query) => query.state.data !== undefined,
+      shouldDehydrateMutation: () => false,
+    },
+  };
+}
