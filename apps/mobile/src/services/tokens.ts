@@ -29,7 +29,7 @@ export async function dropTokens(): Promise<void> {
 function isForAnotherUser(token: string): boolean {
   const claims = atob((token.split('.')[1] ?? '').replace(/-/g, '+').replace(/_/g, '/'));
   const userId = useSession.getState().account?.userId;
-  return userId !== undefined && claims !== '' && (JSON.parse(claims) as { sub: string }).sub !== userId;
+  return claims !== '' && (JSON.parse(claims) as { sub: string }).sub !== userId;
 }
 
 async function refresh(): Promise<string> {
@@ -52,6 +52,7 @@ async function refresh(): Promise<string> {
 export async function currentToken(rejected?: string): Promise<string> {
   const held = accessToken ?? (await tokenVault.read()).accessToken;
   if (held && held !== rejected) return held;
+  if (!useSession.getState().account) throw unauthorized();
   refreshing ??= refresh().finally(() => (refreshing = undefined));
   return refreshing;
 }

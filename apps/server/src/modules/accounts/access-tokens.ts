@@ -17,6 +17,7 @@ interface Claims {
 
 /** All that a pair of tokens is made from, with the signing key. It is no secret, so it can be stored. */
 export interface Grant {
+  userId: string;
   sessionId: string;
   generation: number;
   /** In seconds since 1970. */
@@ -24,7 +25,7 @@ export interface Grant {
 }
 
 export function signAccessToken(settings: Settings, grant: Grant): Promise<string> {
-  return new SignJWT({ sid: grant.sessionId, gen: grant.generation })
+  return new SignJWT({ sub: grant.userId, sid: grant.sessionId, gen: grant.generation })
     .setProtectedHeader({ alg: 'HS256' })
     .setExpirationTime(grant.issuedAt + settings.ACCESS_TOKEN_SECONDS)
     .sign(createSecretKey(settings.SIGNING_KEY, 'utf8'));

@@ -12,14 +12,14 @@ export const SESSION_LAPSED = sql<boolean>`renewed_at < now() - make_interval(da
 /** Time for requests that were already on their way when the token rotated. */
 const OVERLAP = sql`interval '30 seconds'`;
 
-function grantOf(sessionId: string, generation: number): Grant {
-  return { sessionId, generation, issuedAt: Math.floor(Date.now() / 1000) };
+function grantOf(userId: string, sessionId: string, generation: number): Grant {
+  return { userId, sessionId, generation, issuedAt: Math.floor(Date.now() / 1000) };
 }
 
 export async function startSession(db: Db, userId: string): Promise<Grant> {
   const id = newId();
   await db.insertInto('sessions').values({ id, user_id: userId }).execute();
-  return grantOf(id, 0);
+  return grantOf(userId, id, 0);
 }
 
 /**
@@ -29,24 +29,31 @@ export async function startSession(db: Db, userId: string): Promise<Grant> {
  */
 export async function renewSession(db: Db, held: RefreshClaims, inCookie: boolean): Promise<Grant | null> {
   const { sessionId } = held;
-  const { rows } = await sql<{ generation: number; justRotated: boolean; inTransit: boolean }>`
-    select generation, generation > 0 and renewed_at > now() - ${OVERLAP} as "justRotated",
+  const { rows } = await sql<{
+    userId: string;
+    generation: number;
+    justRotated: boolean;
+    inTransit: boolean;
+  }>`
+    select user_id as "userId", generation, generation > 0 and renewed_at > now() - ${OVERLAP} as "justRotated",
       received_at is null or received_at > now() - ${OVERLAP} as "inTransit"
     from sessions where id = ${sessionId} and not ${SESSION_LAPSED}
     for no key update`.execute(db);
   const session = rows[0];
   if (!session) return null;
+  const { userId } = session;
 
   // Below 0 after the database is restored from a backup.
   const behind = session.generation - held.generation;
-  if (behind > 0) return behind === 1 && session.inTransit ? grantOf(sessionId, session.generation) : null;
-  if (behind === 0 && inCookie && session.justRotated) return grantOf(sessionId, session.generation);
+  if (behind > 0)
+    return behind === 1 && session.inTransit ? grantOf(userId, sessionId, session.generation) : null;
+  if (behind === 0 && inCookie && session.justRotated) return grantOf(userId, sessionId, session.generation);
 
   const generation = held.generation + 1;
   await sql`
     update sessions set generation = ${generation}, renewed_at = now(), received_at = null
     where id = ${sessionId}`.execute(db);
-  return grantOf(sessionId, generation);
+  return grantOf(userId, sessionId, generation);
 }
 
 /** Ends one sign-in or all of a user's, and drops their sockets on every server. */
