@@ -49,7 +49,8 @@ create table returns (
 create index returns_by_status on returns (seller_id, status, created_at, number);
 create index returns_by_time on returns (seller_id, created_at, number);
 create index returns_by_line on returns (seller_id, order_id, order_line_id);
--- These two do not lead with the seller: until a young table is analyzed, they would be picked to find a row by id.
+-- These and refunds_by_return do not lead with the seller, or on a table that has no statistics yet the planner
+-- would pick them to find a row by its id.
 create index returns_by_buyer on returns (buyer_company, seller_id, order_placed_at);
 create index returns_by_product on returns (product_id, seller_id, order_placed_at);
 create index returns_search on returns using gin (search_text gin_trgm_ops) with (gin_pending_list_limit = 256);
@@ -74,6 +75,6 @@ create table refunds (
   primary key (seller_id, id),
   foreign key (seller_id, return_id) references returns
 );
-create index refunds_by_return on refunds (seller_id, return_id);
+create index refunds_by_return on refunds (return_id, seller_id);
 create index refunds_unsettled on refunds (retry_at) where status = 'pending';
 `;

@@ -1,0 +1,35 @@
+import { returnApi } from '@seller-console/domain/returns';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button, Card, Column, Divider } from '@/components';
+import { useApiList } from '@/hooks/useApi';
+import { open } from '@/services/navigation';
+import { RefundLine, ReturnLink } from './ReturnLines';
+
+/** An order's returns and their refunds. It renders nothing for an order that has none. */
+export function OrderReturns({ orderId }: { orderId: string }): ReactElement | null {
+  const { t } = useTranslation();
+  const list = useApiList(returnApi.ofOrder, { params: { id: orderId } });
+  if (list.items.length === 0) return null;
+  return (
+    <Card title={t('returns.ofOrder')} icon="return-down-back-outline" tone="red">
+      {list.items.map((item, index) => (
+        <Column key={item.id} gap="sm">
+          {index > 0 && <Divider />}
+          <ReturnLink item={item} onPress={() => open('Return', { id: item.id })} />
+          {item.refunds.map((refund) => (
+            <RefundLine key={refund.id} refund={refund} />
+          ))}
+        </Column>
+      ))}
+      {list.hasNextPage && (
+        <Button
+          kind="plain"
+          label={t('returns.showMore')}
+          busy={list.isFetchingNextPage}
+          onPress={() => list.fetchNextPage()}
+        />
+      )}
+    </Card>
+  );
+}
