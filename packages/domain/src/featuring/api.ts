@@ -1,7 +1,7 @@
 import * as z from 'zod';
 import { endpoint } from '../endpoint';
 import { date, decimal, id, idParams, instant, pageSchema } from '../fields';
-import { productSchema } from '../products';
+import { catalogueItemSchema, productSchema } from '../products';
 import { MAX_FEATURED, shelfEdit } from './shelf';
 
 /** How far back suggestions look. */
@@ -70,6 +70,14 @@ export const featuringApi = {
     summary: "Set or clear a featured product's last day",
     params: idParams,
     body: z.object({ endsOn: date.nullable() }),
+  }),
+  preview: endpoint({
+    method: 'GET',
+    path: '/featured/preview',
+    summary: 'The shelf as the marketplace catalogue serves it to buyers',
+    access: 'member',
+    response: pageSchema(catalogueItemSchema),
+    topics: ['seller', 'products', 'stock', 'offers'],
   }),
   results: endpoint({
     method: 'GET',

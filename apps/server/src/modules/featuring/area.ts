@@ -5,7 +5,7 @@ import type { SellerTransaction } from '../../platform/seller-transaction';
 import { auditShelves } from './audit';
 import { backdateFeature, editShelf, replaceShelf } from './editing';
 import { lapseFeatures, setFeatureEnd } from './ending';
-import { listFeatured } from './reading';
+import { listFeatured, previewShelf } from './reading';
 import { featureResults } from './results';
 import { suggestFeatures } from './suggestions';
 
@@ -17,6 +17,7 @@ async function shelfAfter(tx: SellerTransaction, change: Promise<void>): ReturnT
 export const featuringArea: Area = {
   routes(router, services) {
     router.read(featuringApi.list, listFeatured);
+    router.read(featuringApi.preview, previewShelf);
     router.read(featuringApi.results, featureResults);
     router.read(featuringApi.suggestions, suggestFeatures);
     router.write(featuringApi.replace, (tx, { body }) => shelfAfter(tx, replaceShelf(tx, body)));

@@ -1,6 +1,6 @@
 import { endOfDate } from '@seller-console/domain';
 import { MAX_FEATURED } from '@seller-console/domain/featuring';
-import { sql } from 'kysely';
+import { sql, type NotNull } from 'kysely';
 import type { Db } from '../../platform/database/connection';
 import { ON_SHELF } from './reading';
 
@@ -16,6 +16,7 @@ export async function auditShelves(db: Db): Promise<string[]> {
       .select(['products.id', 'featured_ends_on', 'featured_ends_at', 'time_zone'])
       .where(ON_SHELF)
       .where('featured_ends_on', 'is not', null)
+      .$narrowType<{ featured_ends_on: NotNull }>()
       .execute(),
   ]);
   return [
@@ -23,7 +24,7 @@ export async function auditShelves(db: Db): Promise<string[]> {
       (row) => `Seller ${row.seller_id} features ${row.products} products in ${row.places} places`,
     ),
     ...ending
-      .filter((row) => row.featured_ends_at !== endOfDate(row.featured_ends_on!, row.time_zone))
+      .filter((row) => row.featured_ends_at !== endOfDate(row.featured_ends_on, row.time_zone))
       .map(
         (row) =>
           `Product ${row.id} is featured until ${row.featured_ends_on} but lapses at ${row.featured_ends_at}`,

@@ -1,5 +1,5 @@
 import { endOfDate, invalidField, today, type LocalDate } from '@seller-console/domain';
-import { sql } from 'kysely';
+import { sql, type NotNull } from 'kysely';
 import type { Job } from '../../platform/jobs';
 import { sellerById } from '../../platform/seller-scope';
 import { lockFor, pinSeller, SYSTEM_ACTOR, transactForSeller } from '../../platform/seller-transaction';
@@ -31,11 +31,12 @@ export async function moveFeatureEnds(tx: SellerTransaction): Promise<void> {
     .where('seller_id', '=', tx.seller.id)
     .where(sql<boolean>`featured_ends_at > now()`)
     .orderBy('id')
+    .$narrowType<{ featured_ends_on: NotNull }>()
     .execute();
   for (const { id, featured_ends_on } of rows) {
     await tx.db
       .updateTable('products')
-      .set({ featured_ends_at: endOfDate(featured_ends_on!, tx.seller.timeZone) })
+      .set({ featured_ends_at: endOfDate(featured_ends_on, tx.seller.timeZone) })
       .where('seller_id', '=', tx.seller.id)
       .where('id', '=', id)
       .execute();

@@ -1,3 +1,3 @@
 export { setFeatured, unfeature } from './editing';
 export { moveFeatureEnds } from './ending';
-export { shelfRows } from './reading';
+export { ON_SHELF, shelfRows } from './reading';
