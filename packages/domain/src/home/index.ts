@@ -1,7 +1,7 @@
 import * as z from 'zod';
 import { endpoint } from '../endpoint';
 import { date, decimal } from '../fields';
-import { orderSchema } from '../orders';
+import { listedOrderSchema } from '../orders';
 import { nextPayoutSchema } from '../payments';
 import { productSchema } from '../products';
 
@@ -33,7 +33,7 @@ export const homeSchema = z.object({
   featured: z.array(homeProduct),
   nextPayout: nextPayoutSchema.nullable(),
   /** The placed orders that have waited longest. */
-  oldestOrders: z.array(orderSchema),
+  oldestOrders: z.array(listedOrderSchema),
 });
 export type Home = z.infer<typeof homeSchema>;
 
