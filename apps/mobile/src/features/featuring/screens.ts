@@ -2,7 +2,8 @@ import type { Screens } from '@/lib/routes';
 
 declare module '@/lib/routes' {
   interface StackParams {
-    Featured: undefined;
+    /** `add` is a product that found the shelf full, and asks for a swap. */
+    Featured: { add?: string } | undefined;
   }
 }
 

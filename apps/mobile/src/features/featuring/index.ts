@@ -1,0 +1,2 @@
+export { FeaturedToggle } from './FeaturedToggle';
+export { useFeatureProducts } from './useFeatureProducts';
