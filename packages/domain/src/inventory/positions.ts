@@ -4,7 +4,7 @@ import { flag, id, idParams, pageQuery, pageSchema, searchText } from '../fields
 import { productStatus } from '../products';
 
 export const inventoryItemSchema = z.object({
-  productId: id,
+  id,
   name: z.string(),
   sku: z.string(),
   imageId: id.nullable(),

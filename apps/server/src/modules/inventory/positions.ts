@@ -36,7 +36,7 @@ async function readPositions(
       from products where seller_id = ${seller.id} and ${sql.join(filters, sql` and `)}
       order by urgency, stock, id limit ${limit}
     )
-    select id as "productId", name, sku, image_ids[1] as "imageId", status, stock, urgency,
+    select id, name, sku, image_ids[1] as "imageId", status, stock, urgency,
       low_stock_threshold as "lowStockThreshold", stock_level < 2 as "lowStock",
       coalesce(demand, 0) as demand, coalesce(to_ship, 0) as "toShip",
       (select coalesce(sum(qty), 0) from order_lines
@@ -63,7 +63,7 @@ export async function listInventory(scope: SellerScope, query: InventoryQuery): 
   }
   if (after) filters.push(sql`(${URGENCY}, stock, id) > (${sql.join(after)})`);
   const rows = await readPositions(scope, filters, query.limit + 1);
-  return toPage(rows, query.limit, (row) => [row.urgency, row.stock, row.productId], presentItem);
+  return toPage(rows, query.limit, (row) => [row.urgency, row.stock, row.id], presentItem);
 }
 
 export async function getPosition(scope: SellerScope, productId: string): Promise<StockPosition> {

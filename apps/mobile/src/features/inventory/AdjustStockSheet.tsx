@@ -1,0 +1,136 @@
+import { adjustmentReason, type StockPosition } from '@seller-console/domain/inventory';
+import type { ReactElement } from 'react';
+import { useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { Button, Chips, Column, confirm, Field, Loaded, Notice, QuantityField } from '@/components';
+import { Row, Segments, Sheet, Text, TextField } from '@/components';
+import { Bound } from '@/components/fields/Bound';
+import { useFormat } from '@/hooks/useFormat';
+import { adjustmentMode, type AdjustmentMode } from './adjustment';
+import { AdjustmentPreview } from './AdjustmentPreview';
+import { StockPill } from './StockPill';
+import { useAdjustment, type Adjustment } from './useAdjustment';
+
+function AdjustmentFields({
+  adjustment,
+  position,
+}: {
+  adjustment: Adjustment;
+  position: StockPosition;
+}): ReactElement {
+  const { t } = useTranslation();
+  const { number } = useFormat();
+  const { form, basis = position, save } = adjustment;
+  const { control } = form;
+  const [mode, quantity] = useWatch({ control, name: ['mode', 'quantity'] });
+
+  function chooseMode(next: AdjustmentMode): void {
+    form.setValue('mode', next);
+    form.setValue('reason', next === 'add' ? 'restock' : 'correction');
+    form.clearErrors();
+  }
+  const shelf = { onShelf: number(basis.onShelf), toShip: number(basis.toShip) };
+  const { suggestedReorder } = position;
+  const hints = {
+    add:
+      suggestedReorder > 0 ? t('inventory.sheet.suggested', { units: number(suggestedReorder) }) : undefined,
+    remove: undefined,
+    count: t(basis.toShip > 0 ? 'inventory.sheet.expectedWithOrders' : 'inventory.sheet.expected', shelf),
+  };
+  const modes = adjustmentMode.options.map((value) => ({
+    value,
+    label: t(`inventory.sheet.modes.${value}`),
+  }));
+  const reasons = adjustmentReason.options.map((value) => ({
+    value,
+    label: t(`inventory.reasons.${value}`),
+  }));
+
+  return (
+    <>
+      <Row>
+        <Column gap="none" grow>
+          <Text variant="strong" numberOfLines={2}>
+            {position.name}
+          </Text>
+          <Text variant="caption">{position.sku}</Text>
+        </Column>
+        <StockPill item={position} />
+      </Row>
+      <Segments label={t('inventory.sheet.mode')} options={modes} value={mode} onChange={chooseMode} />
+      <Bound control={control} name="quantity">
+        {(field) => (
+          <QuantityField
+            label={t(`inventory.sheet.quantity.${mode}`)}
+            hint={hints[mode]}
+            autoFocus
+            onSubmitEditing={() => void save()}
+            {...field}
+          />
+        )}
+      </Bound>
+      <AdjustmentPreview mode={mode} quantity={quantity} position={position} basis={basis} />
+      <Bound control={control} name="reason">
+        {({ value, onChange }) => (
+          <Field label={t('inventory.sheet.reason')}>
+            <Chips
+              wrap
+              label={t('inventory.sheet.reason')}
+              options={reasons}
+              value={value}
+              onChange={onChange}
+            />
+          </Field>
+        )}
+      </Bound>
+      <Bound control={control} name="note">
+        {(field) => (
+          <TextField label={t('inventory.sheet.note')} onSubmitEditing={() => void save()} {...field} />
+        )}
+      </Bound>
+    </>
+  );
+}
+
+function OpenSheet({ productId, onClose }: { productId: string; onClose(): void }): ReactElement {
+  const { t } = useTranslation();
+  const adjustment = useAdjustment(productId, onClose);
+  const { form, position, basis, saving, save } = adjustment;
+  const failure = form.formState.errors.root?.message;
+  const counting = useWatch({ control: form.control, name: 'mode' }) === 'count';
+
+  async function close(): Promise<void> {
+    const { quantity, note } = form.getValues();
+    const untouched = Number.isNaN(quantity) && note === '';
+    const question = {
+      title: t('common.discard.title'),
+      message: t('common.discard.message'),
+      confirmLabel: t('common.discard.confirm'),
+      cancelLabel: t('common.discard.keep'),
+    };
+    if (untouched || (await confirm(question))) onClose();
+  }
+  const ready = counting ? basis : position.data;
+  const footer = (
+    <Button grow label={t('common.save')} writes="owner" busy={saving} disabled={!ready} onPress={save} />
+  );
+  return (
+    <Sheet visible title={t('inventory.sheet.title')} onClose={() => void close()} footer={footer}>
+      <Loaded query={position}>
+        {(data) => <AdjustmentFields adjustment={adjustment} position={data} />}
+      </Loaded>
+      {failure !== undefined && <Notice tone="red" icon="alert-circle-outline" message={failure} />}
+    </Sheet>
+  );
+}
+
+/** Adds to, takes from or counts one product's stock. It is closed while `productId` is null. */
+export function AdjustStockSheet({
+  productId,
+  onClose,
+}: {
+  productId: string | null;
+  onClose(): void;
+}): ReactElement | null {
+  return productId === null ? null : <OpenSheet key={productId} productId={productId} onClose={onClose} />;
+}

@@ -1,0 +1,1 @@
+export { AdjustStockSheet } from './AdjustStockSheet';
