@@ -1,1 +1,19 @@
-export const media = {} as const;
+export const media = {
+  gallery: 'Photos',
+  photo: 'Photo {{number}}',
+  place: 'Photo {{number}} of {{total}}',
+  previous: 'Previous photo',
+  next: 'Next photo',
+  view: 'View photo {{number}}',
+  remove: 'Remove photo {{number}}',
+  moveEarlier: 'Move photo {{number}} earlier',
+  moveLater: 'Move photo {{number}} later',
+  counted: '{{label}} ({{used}} of {{max}})',
+  from: { library: 'Add photos', camera: 'Take a photo' },
+  uploading: 'Uploading photo {{number}} of {{total}}',
+  leftOut_one: '{{count}} photo was left out, because there is no room for it.',
+  leftOut_other: '{{count}} photos were left out, because there is no room for them.',
+  notAdded: '{{name}} was not added. {{cause}}',
+  unreadable: 'This device cannot open it. Save it as a JPEG and add it again.',
+  cameraDenied: "Allow the camera in your phone's settings, or add a photo from your library.",
+} as const;

@@ -1,0 +1,3 @@
+export { MediaImage } from './MediaImage';
+export { PhotoField } from './PhotoField';
+export { PhotoStrip } from './PhotoStrip';
