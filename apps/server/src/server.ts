@@ -20,6 +20,8 @@ export interface ServerOptions {
   webRoot?: string;
   /** Checks every answer against its declared schema, as the tests do. */
   checkAnswers?: boolean;
+  /** Leaves background work to the other servers on this database. */
+  withoutJobs?: boolean;
 }
 
 export interface RunningServer {
@@ -49,7 +51,7 @@ export async function startServer(options: ServerOptions): Promise<RunningServer
   const identify = tokenIdentifier(db, settings);
   const live = openLive({ server: app.server, pool: livePool, identify, onError });
   const services: Services = { settings, pool, db, live, log: app.log, wakeJob: (name) => runner.wake(name) };
-  const runner = startJobs(jobs, services, jobPool);
+  const runner = startJobs(options.withoutJobs ? [] : jobs, services, jobPool);
 
   const router = new Router(app, services, { identify, checkAnswers });
   systemRoutes(router);

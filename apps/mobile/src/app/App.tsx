@@ -13,10 +13,12 @@ import { startCrashReports } from '@/services/crash-reports';
 import { persistenceFor, queryClient } from '@/services/query-cache';
 import { restoreSession } from '@/services/session';
 import { SellerContext, useSession } from '@/services/session-store';
+import { keepAppOffline } from './keep-app-offline';
 import { Navigation } from './Navigation';
 import { useFontsReady } from './useFontsReady';
 
 startCrashReports();
+keepAppOffline();
 
 function Cache({ userId, children }: { userId?: string; children: ReactNode }): ReactElement {
   const persistence = useMemo(() => userId && persistenceFor(userId), [userId]);

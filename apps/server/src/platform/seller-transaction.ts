@@ -79,7 +79,7 @@ export async function pinSeller(tx: SellerTransaction): Promise<void> {
 }
 
 /** Makes one seller's transactions take turns at something that is no single row. */
-export async function lockFor(tx: SellerTransaction, subject: 'shelf' | 'ledger'): Promise<void> {
+export async function lockFor(tx: SellerTransaction, subject: 'shelf'): Promise<void> {
   await sql`select pg_advisory_xact_lock(hashtextextended(${`${subject}:${tx.seller.id}`}, 0))`.execute(
     tx.db,
   );

@@ -2,7 +2,7 @@ import { mkdtemp, rm } from 'node:fs/promises';
 import os from 'node:os';
 import path from 'node:path';
 import type { TestProject } from 'vitest/node';
-import { startPrivatePostgres } from '../../src/platform/database/private-postgres';
+import { PrivatePostgres } from '../../src/platform/database/private-postgres';
 
 declare module 'vitest' {
   interface ProvidedContext {
@@ -13,7 +13,8 @@ declare module 'vitest' {
 /** One real cluster for the whole run. Each test file makes its own database in it. */
 export default async function startPostgres(project: TestProject): Promise<() => Promise<void>> {
   const folder = await mkdtemp(path.join(os.tmpdir(), 'seller-console-tests-'));
-  const postgres = await startPrivatePostgres(folder);
+  const postgres = new PrivatePostgres(folder);
+  await postgres.start();
   project.provide('postgresUrl', postgres.url);
   return async () => {
     await postgres.stop();
