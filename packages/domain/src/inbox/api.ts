@@ -4,7 +4,6 @@ import {
   id,
   idParams,
   instant,
-  noFields,
   pageQuery,
   pageSchema,
   searchText,
@@ -114,7 +113,6 @@ export const threadApi = {
     ...threadAction,
     path: '/threads/:id/unread',
     summary: 'Make the buyer’s last message unread again',
-    body: noFields,
     allowSuspended: true,
   }),
   markAnswered: endpoint({

@@ -1,6 +1,6 @@
 import * as z from 'zod';
 import { endpoint } from '../endpoint';
-import { flag, id, idParams, noFields, pageQuery, pageSchema, text } from '../fields';
+import { flag, id, idParams, pageQuery, pageSchema, text } from '../fields';
 import { notificationKind, notificationSchema } from './notifications';
 
 /** Which kinds raise a push for this user. Every kind is still listed under the bell. */
@@ -44,7 +44,6 @@ export const notificationApi = {
     access: 'member',
     allowSuspended: true,
     params: idParams,
-    body: noFields,
     response: notificationSchema,
     topics: ['notifications'],
   }),
@@ -54,7 +53,6 @@ export const notificationApi = {
     summary: 'Mark every notification as read',
     access: 'member',
     allowSuspended: true,
-    body: noFields,
     response: z.object({ marked: z.number() }),
     topics: ['notifications'],
   }),

@@ -1,0 +1,37 @@
+import { threadApi } from '@seller-console/domain/inbox';
+import type { ComponentProps, ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button } from '@/components';
+import { useAction } from '@/hooks/useAction';
+import { open } from '@/services/navigation';
+import { addToDraft } from './stores';
+
+interface Props extends Partial<Pick<ComponentProps<typeof Button>, 'label' | 'kind' | 'grow'>> {
+  orderId: string;
+  /** Ready text for the reply box. The seller still sends it. */
+  draft?: string;
+  /** Called as the thread opens, for closing a sheet that holds the button. */
+  onOpen?(): void;
+}
+
+export function MessageBuyerButton({ orderId, draft, onOpen, ...button }: Props): ReactElement {
+  const { t } = useTranslation();
+  const openThread = useAction(threadApi.openForOrder, {
+    onSuccess({ id }) {
+      if (draft) addToDraft(id, draft);
+      onOpen?.();
+      open('Thread', { id });
+    },
+  });
+  return (
+    <Button
+      kind="outline"
+      icon="chatbubble-outline"
+      label={t('inbox.messageBuyer')}
+      writes="member"
+      busy={openThread.isPending}
+      onPress={() => openThread.mutate({ body: { orderId } })}
+      {...button}
+    />
+  );
+}

@@ -1,0 +1,2 @@
+export { MessageBuyerButton } from './MessageBuyerButton';
+export { countUnsentReplies } from './stores';

@@ -1,0 +1,2 @@
+export { PushService, type Arrival } from './push-service';
+export type { AlertTarget, PushPermission } from './types';
