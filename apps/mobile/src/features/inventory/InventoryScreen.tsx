@@ -1,10 +1,92 @@
-import type { ReactElement } from 'react';
-import { Screen, Skeleton } from '@/components';
+import { inventoryApi } from '@seller-console/domain/inventory';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button, EmptyState, List, Screen, SearchField, Segments } from '@/components';
+import { SheetButtons } from '@/features/sheets';
+import { useApi, useApiList } from '@/hooks/useApi';
+import { useDebounced } from '@/hooks/useDebounced';
+import { useFormat } from '@/hooks/useFormat';
+import { open, useParams, useSetParams } from '@/services/navigation';
+import { AdjustStockSheet } from './AdjustStockSheet';
+import { InventoryRow } from './InventoryRow';
+
+function NoRows({ searching, low }: { searching: boolean; low: boolean }): ReactElement {
+  const { t } = useTranslation();
+  if (searching)
+    return (
+      <EmptyState
+        icon="search-outline"
+        title={t('common.noMatches')}
+        hint={t('inventory.empty.searchHint')}
+      />
+    );
+  if (low) {
+    return (
+      <EmptyState
+        icon="checkmark-circle-outline"
+        tone="green"
+        title={t('inventory.empty.lowTitle')}
+        hint={t('inventory.empty.lowHint')}
+      />
+    );
+  }
+  const add = (
+    <Button
+      label={t('inventory.empty.add')}
+      writes="owner"
+      onPress={() => open('ProductEditor', { id: 'new' })}
+    />
+  );
+  return (
+    <EmptyState
+      icon="layers-outline"
+      title={t('inventory.empty.title')}
+      hint={t('inventory.empty.hint')}
+      action={add}
+    />
+  );
+}
 
 export default function InventoryScreen(): ReactElement {
+  const { t } = useTranslation();
+  const { number } = useFormat();
+  const low = useParams<'Inventory'>().filter === 'low';
+  const setParams = useSetParams<'Inventory'>();
+  const [search, setSearch] = useState('');
+  const [adjusting, setAdjusting] = useState<string | null>(null);
+  const q = useDebounced(search.trim());
+  const list = useApiList(inventoryApi.list, { query: { q, low } }, { keepPrevious: true });
+  const counts = useApi(inventoryApi.counts, {}).data;
+
+  const filters = [
+    { value: false, label: t('inventory.all'), count: counts?.products },
+    { value: true, label: t('inventory.low'), count: counts?.low },
+  ];
   return (
-    <Screen title="Inventory" level="section">
-      <Skeleton />
+    <Screen
+      level="section"
+      body="fill"
+      icon="layers-outline"
+      title={t('inventory.title')}
+      subtitle={counts && t('inventory.subtitle', { count: counts.units, units: number(counts.units) })}
+      actions={<SheetButtons />}
+      overlap={
+        <Segments
+          label={t('inventory.filter')}
+          options={filters}
+          value={low}
+          onChange={(next) => setParams({ filter: next ? 'low' : undefined })}
+        />
+      }
+      toolbar={<SearchField label={t('inventory.search')} value={search} onChange={setSearch} />}
+    >
+      <List
+        key={String(low)}
+        source={list}
+        row={(item) => <InventoryRow item={item} onAdjust={setAdjusting} />}
+        empty={<NoRows searching={q !== ''} low={low} />}
+      />
+      <AdjustStockSheet productId={adjusting} onClose={() => setAdjusting(null)} />
     </Screen>
   );
 }

@@ -1,10 +1,101 @@
-import type { ReactElement } from 'react';
-import { Screen, Skeleton } from '@/components';
+import {
+  inventoryApi,
+  movementApi,
+  SALES_WINDOW_DAYS,
+  type StockPosition,
+} from '@seller-console/domain/inventory';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button, Card, Column, Divider, EmptyState, IconButton, List, Row, Screen, Text } from '@/components';
+import { space } from '@/constants/theme';
+import { MediaImage } from '@/features/media';
+import { useApi, useApiList } from '@/hooks/useApi';
+import { useFormat } from '@/hooks/useFormat';
+import { useLayout } from '@/hooks/useLayout';
+import { open, useParams } from '@/services/navigation';
+import { AdjustStockSheet } from './AdjustStockSheet';
+import { MovementRow } from './MovementRow';
+import { StockFigures } from './StockFigures';
+import { StockPill } from './StockPill';
+
+function Summary({ position }: { position: StockPosition }): ReactElement {
+  const { t } = useTranslation();
+  const { number } = useFormat();
+  const { lowStockThreshold, recentlySold, toShip, onShelf } = position;
+  return (
+    <Card style={{ marginBottom: space.md, marginTop: space.xs }}>
+      <Row gap="md">
+        <MediaImage id={position.imageId} size={56} />
+        <Column gap="xxs" grow>
+          <Text variant="heading">{position.name}</Text>
+          <Row wrap>
+            <Text variant="caption" numberOfLines={1}>
+              {position.sku}
+            </Text>
+            <StockPill item={position} />
+          </Row>
+        </Column>
+      </Row>
+      <Divider />
+      <StockFigures item={position} />
+      <Column gap="xxs">
+        <Text variant="caption">
+          {t('inventory.history.threshold', {
+            units: number(lowStockThreshold),
+            sold: number(recentlySold),
+            days: SALES_WINDOW_DAYS,
+          })}
+        </Text>
+        {toShip > 0 && (
+          <Text variant="caption">
+            {t('inventory.history.shelf', { onShelf: number(onShelf), toShip: number(toShip) })}
+          </Text>
+        )}
+      </Column>
+    </Card>
+  );
+}
 
 export default function MovementsScreen(): ReactElement {
+  const { t } = useTranslation();
+  const { wide } = useLayout();
+  const { productId } = useParams<'Movements'>();
+  const params = { id: productId };
+  const position = useApi(inventoryApi.get, { params }).data;
+  const movements = useApiList(movementApi.list, { params });
+  const [adjusting, setAdjusting] = useState(false);
   return (
-    <Screen title="Movements" level="detail">
-      <Skeleton />
+    <Screen
+      body="fill"
+      title={t('inventory.history.title')}
+      subtitle={position?.name}
+      actions={
+        <IconButton
+          kind="header"
+          icon="create-outline"
+          label={t('inventory.history.edit')}
+          onPress={() => open('ProductEditor', params)}
+        />
+      }
+      footer={
+        position && (
+          <Button
+            grow={!wide}
+            icon="swap-vertical"
+            label={t('inventory.sheet.title')}
+            writes="owner"
+            onPress={() => setAdjusting(true)}
+          />
+        )
+      }
+    >
+      <List
+        source={movements}
+        ListHeaderComponent={position && <Summary position={position} />}
+        row={(movement) => <MovementRow movement={movement} />}
+        empty={<EmptyState icon="time-outline" title={t('inventory.history.empty')} />}
+      />
+      <AdjustStockSheet productId={adjusting ? productId : null} onClose={() => setAdjusting(false)} />
     </Screen>
   );
 }

@@ -1,0 +1,43 @@
+import { today } from '@seller-console/domain';
+import { sheetApi } from '@seller-console/domain/sheets';
+import { useMutation } from '@tanstack/react-query';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button, IconButton } from '@/components';
+import { useLayout } from '@/hooks/useLayout';
+import { api } from '@/services/api';
+import { saveCsv } from '@/services/documents';
+import { open } from '@/services/navigation';
+import { useSeller } from '@/services/session-store';
+import { toast } from '@/services/toast';
+
+/** Export and Import, for a screen's header. */
+export function SheetButtons(): ReactElement {
+  const { t } = useTranslation();
+  const { timeZone } = useSeller();
+  const Control = useLayout().wide ? Button : IconButton;
+  const download = useMutation({
+    mutationFn: async () =>
+      saveCsv(`products-${today(timeZone)}.csv`, String(await api(sheetApi.export, {}))),
+    onError: (error) => toast.error(error),
+  });
+  return (
+    <>
+      <Control
+        kind="header"
+        icon="download-outline"
+        label={t('sheets.export')}
+        writes="anyone"
+        disabled={download.isPending}
+        onPress={() => download.mutate()}
+      />
+      <Control
+        kind="header"
+        icon="cloud-upload-outline"
+        label={t('sheets.import')}
+        writes="owner"
+        onPress={() => open('ImportSheet')}
+      />
+    </>
+  );
+}
