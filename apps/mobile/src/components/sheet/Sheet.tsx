@@ -4,7 +4,7 @@ import {
   BottomSheetScrollView,
   type BottomSheetBackdropProps,
 } from '@gorhom/bottom-sheet';
-import { useEffect, useRef, type ReactElement } from 'react';
+import { useEffect, useRef, useState, type ReactElement } from 'react';
 import { BackHandler } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { radius, space } from '@/constants/theme';
@@ -22,7 +22,20 @@ function OpenSheet(props: SheetProps): ReactElement {
   const modal = useRef<BottomSheetModal>(null);
   const theme = useTheme();
   const insets = useSafeAreaInsets();
-  useEffect(() => modal.current?.present(), []);
+  // `visible` alone decides: a sheet that is swiped away while its owner keeps it open comes back.
+  const [dismissals, setDismissals] = useState(0);
+  const wanted = useRef(false);
+  useEffect(() => {
+    wanted.current = true;
+    modal.current?.present();
+    return () => void (wanted.current = false);
+  }, [dismissals]);
+  function onDismiss(): void {
+    // The library also reports the dismissal that follows unmounting.
+    if (!wanted.current) return;
+    onClose();
+    setDismissals((count) => count + 1);
+  }
   useEffect(() => {
     const listener = BackHandler.addEventListener('hardwareBackPress', () => {
       onClose();
@@ -41,7 +54,7 @@ function OpenSheet(props: SheetProps): ReactElement {
       backdropComponent={Backdrop}
       backgroundStyle={{ backgroundColor: theme.card, borderRadius: radius.sheet }}
       handleIndicatorStyle={{ backgroundColor: theme.controlBorder }}
-      onDismiss={onClose}
+      onDismiss={onDismiss}
     >
       <BottomSheetScrollView
         keyboardShouldPersistTaps="handled"
