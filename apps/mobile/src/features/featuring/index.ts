@@ -1,2 +1,3 @@
 export { FeaturedToggle } from './FeaturedToggle';
 export { useFeatureProducts } from './useFeatureProducts';
+export { StockFlag } from './StockFlag';

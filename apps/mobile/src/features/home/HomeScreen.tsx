@@ -1,10 +1,61 @@
+import type { Home } from '@seller-console/domain/home';
 import type { ReactElement } from 'react';
-import { Screen, Skeleton } from '@/components';
+import { useTranslation } from 'react-i18next';
+import { Column, Loaded, Row, Screen } from '@/components';
+import { useLayout } from '@/hooks/useLayout';
+import { useSeller } from '@/services/session-store';
+import { FeaturedShelf } from './FeaturedShelf';
+import { FirstProduct, SellerNotice } from './Notices';
+import { PayoutCard } from './PayoutCard';
+import { QuickLinks } from './QuickLinks';
+import { SalesCard } from './SalesCard';
+import { useHome } from './useHome';
+import { WaitingOrders } from './WaitingOrders';
+import { WorkTiles } from './WorkTiles';
+
+function PhoneHome({ home }: { home: Home }): ReactElement {
+  return (
+    <>
+      <SalesCard home={home} />
+      <WorkTiles home={home} perRow={2} />
+      {home.hasProducts && <FeaturedShelf products={home.featured} />}
+      <PayoutCard payout={home.nextPayout} />
+      <WaitingOrders home={home} />
+    </>
+  );
+}
+
+function DesktopHome({ home }: { home: Home }): ReactElement {
+  return (
+    <>
+      <WorkTiles home={home} perRow={4} />
+      <Row gap="md" align="flex-start">
+        <Column style={{ flex: 3 }}>
+          <SalesCard home={home} tall />
+          {home.hasProducts && <FeaturedShelf products={home.featured} />}
+        </Column>
+        <Column style={{ flex: 2 }}>
+          <WaitingOrders home={home} />
+          <PayoutCard payout={home.nextPayout} />
+        </Column>
+      </Row>
+    </>
+  );
+}
 
 export default function HomeScreen(): ReactElement {
+  const { t } = useTranslation();
+  const { wide, desktop } = useLayout();
+  const { businessName } = useSeller();
+  const query = useHome();
   return (
-    <Screen title="Home" level="tab">
-      <Skeleton />
+    <Screen title={t('common.nav.Home')} subtitle={businessName} level="tab" icon="home-outline">
+      <SellerNotice />
+      {query.data?.hasProducts === false && <FirstProduct />}
+      <Loaded query={query}>
+        {(home) => (desktop ? <DesktopHome home={home} /> : <PhoneHome home={home} />)}
+      </Loaded>
+      {!wide && <QuickLinks />}
     </Screen>
   );
 }

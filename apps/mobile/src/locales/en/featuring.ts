@@ -8,7 +8,7 @@ export const featuring = {
   moved: '{{name}} is now in place {{place}} of {{total}}',
   add: 'Add product',
   pick: 'Feature a product',
-  already: '{{name}} is already featured',
+  nowFeatured: '{{name}} is now featured',
   views: { label: 'View', shelf: 'Your shelf', preview: 'Preview', suggestions: 'Suggestions' },
   empty: 'Nothing is featured yet',
   emptyHint: 'Buyers see featured products first, in the order that you set.',
@@ -28,7 +28,6 @@ export const featuring = {
     title: 'All {{max}} places are used',
     subtitle: 'Choose the product that makes way for {{name}}.',
     out: 'Swap out {{name}}',
-    done: '{{name}} is now featured',
   },
   end: {
     none: 'No end date',
@@ -56,7 +55,6 @@ export const featuring = {
   suggestions: {
     title: 'Suggestions',
     none: 'No suggestions for now. They come from published products with stock to spare.',
-    feature: 'Feature',
     selling_well: 'Selling well, with stock to spare',
     slow: 'Well stocked and slow',
     figures: '{{units}} sold in {{days}} days · {{stock}} in stock',

@@ -1,0 +1,34 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button, Card, Notice, Text } from '@/components';
+import { open } from '@/services/navigation';
+import { useSeller } from '@/services/session-store';
+
+const NOTICES = {
+  pending_review: { text: 'review', tone: 'amber', icon: 'shield-checkmark-outline' },
+  suspended: { text: 'suspended', tone: 'red', icon: 'lock-closed-outline' },
+} as const;
+
+export function SellerNotice(): ReactElement | null {
+  const { t } = useTranslation();
+  const { status } = useSeller();
+  if (status === 'active') return null;
+  const { text, ...look } = NOTICES[status];
+  return <Notice {...look} title={t(`home.${text}.title`)} message={t(`home.${text}.message`)} />;
+}
+
+export function FirstProduct(): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <Card title={t('home.firstProduct.title')} icon="bag-handle-outline" tone="purple">
+      <Text ink="muted">{t('home.firstProduct.hint')}</Text>
+      <Button
+        icon="add"
+        label={t('home.firstProduct.add')}
+        writes="owner"
+        onPress={() => open('ProductEditor', { id: 'new' })}
+        style={{ alignSelf: 'flex-start' }}
+      />
+    </Card>
+  );
+}
