@@ -30,6 +30,13 @@ async function whenChanged(part, sources, make) {
   fs.writeFileSync(stamp, version);
 }
 
+/** Installed packages stay outside the bundle, except their JSON, which Node imports only with an attribute. */
+function leaveOut(packages) {
+  const filter = new RegExp(`^(${packages.join('|')})(/|$)`);
+  const resolve = ({ path: name }) => (name.endsWith('.json') ? undefined : { external: true });
+  return { name: 'leave-out', setup: (bundler) => bundler.onResolve({ filter }, resolve) };
+}
+
 async function buildServer() {
   console.log('\n› Building the server');
   const { dependencies } = JSON.parse(fs.readFileSync(path.join(ROOT, 'package.json'), 'utf8'));
@@ -42,7 +49,7 @@ async function buildServer() {
     splitting: true,
     format: 'esm',
     platform: 'node',
-    external: Object.keys(dependencies),
+    plugins: [leaveOut(Object.keys(dependencies))],
   });
 }
 
