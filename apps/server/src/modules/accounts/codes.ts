@@ -50,7 +50,8 @@ export async function mailCode({ db, settings, log }: Services, email: string): 
   } catch (err) {
     log.error({ err }, 'mail failed');
     await codes.set({ mailed: false }).where('seed', '=', unsent.seed).execute();
-    throw new Refusal(503, { code: 'mail_failed', message: 'The e-mail could not be sent. Try again.' });
+    // Not a 503, which the app would show as being offline.
+    throw new Refusal(500, { code: 'mail_failed', message: 'The e-mail could not be sent. Try again.' });
   }
 }
 

@@ -35,7 +35,7 @@ test('a code goes out over SMTP, a failure is reported, and the same request the
   const request = { body: { email }, idempotencyKey: 'code' };
   accepting = false;
   expect(await refusalOf(anonymous(authApi.code, request))).toMatchObject({
-    status: 503,
+    status: 500,
     code: 'mail_failed',
   });
 
