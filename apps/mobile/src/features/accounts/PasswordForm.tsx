@@ -1,0 +1,58 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { authApi } from '@seller-console/domain/accounts';
+import { useRef, type ReactElement } from 'react';
+import { useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import type { TextInput } from 'react-native';
+import { Button } from '@/components';
+import { Bound } from '@/components/fields/Bound';
+import { api } from '@/services/api';
+import { signIn, tokenDelivery } from '@/services/session';
+import { EmailField, PasswordField } from './CredentialFields';
+import { FormFault, submitterOf } from './submitting';
+
+/** The address is kept above the forms, so that it survives a change of mind. */
+export interface AddressProps {
+  email: string;
+  onEmail(email: string): void;
+}
+
+export function PasswordForm({ way, email, onEmail }: AddressProps & { way: 'login' | 'register' }): ReactElement {
+  const { t } = useTranslation();
+  const passwordInput = useRef<TextInput>(null);
+  const form = useForm({ resolver: zodResolver(authApi[way].body), defaultValues: { email, password: '' } });
+  const submit = submitterOf(form, async (values) => signIn(await api(authApi[way], { body: { ...values, ...tokenDelivery } })));
+  const creating = way === 'register';
+  return (
+    <>
+      <Bound control={form.control} name="email">
+        {(field) => (
+          <EmailField
+            {...field}
+            onChange={(text) => {
+              field.onChange(text);
+              onEmail(text);
+            }}
+            enterKeyHint="next"
+            onSubmitEditing={() => passwordInput.current?.focus()}
+          />
+        )}
+      </Bound>
+      <Bound control={form.control} name="password">
+        {(field) => (
+          <PasswordField
+            {...field}
+            ref={passwordInput}
+            label={t('accounts.password')}
+            hint={creating ? t('accounts.passwordHint') : undefined}
+            autoComplete={creating ? 'new-password' : 'current-password'}
+            enterKeyHint="go"
+            onSubmitEditing={submit}
+          />
+        )}
+      </Bound>
+      <FormFault control={form.control} />
+      <Button kind="accent" label={t(creating ? 'accounts.create' : 'accounts.signIn')} busy={form.formState.isSubmitting} onPress={submit} />
+    </>
+  );
+}

@@ -1,0 +1,4 @@
+export { AddressProofSheet } from './AddressProofSheet';
+export { CodeSender } from './CodeSender';
+export { CodeField, EmailField, PasswordField } from './CredentialFields';
+export { ProfileFields } from './ProfileFields';

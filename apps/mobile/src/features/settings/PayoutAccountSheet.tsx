@@ -1,0 +1,63 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { currentPassword, oneTimeCode, payoutAccountRef, sellerApi } from '@seller-console/domain/accounts';
+import { useState, type ReactElement } from 'react';
+import { useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import * as z from 'zod';
+import { Button, Fact, Sheet, TextField } from '@/components';
+import { Bound, showRefusal } from '@/components/fields/Bound';
+import { CodeField, CodeSender, PasswordField } from '@/features/accounts';
+import { useAction } from '@/hooks/useAction';
+import { useSeller } from '@/services/session-store';
+import { toast } from '@/services/toast';
+
+const schemaFor = (byCode: boolean) =>
+  z.object({ payoutAccountRef, password: byCode ? z.string() : currentPassword, code: byCode ? oneTimeCode : z.string() });
+
+export function PayoutAccountSheet(props: { email: string; hasPassword: boolean; onClose(): void }): ReactElement {
+  const { email, hasPassword, onClose } = props;
+  const { t } = useTranslation();
+  const current = useSeller().payoutAccountRef;
+  const [prefersCode, setPrefersCode] = useState(false);
+  const byCode = prefersCode || !hasPassword;
+  const form = useForm({
+    resolver: zodResolver(schemaFor(byCode)),
+    defaultValues: { payoutAccountRef: '', password: '', code: '' },
+  });
+  const save = useAction(sellerApi.update, {
+    onError: (error) => showRefusal(form, error),
+    onSuccess() {
+      toast.success(t('settings.payout.saved'));
+      onClose();
+    },
+  });
+  const submit = form.handleSubmit(({ password, code, ...change }) =>
+    save.mutate({ body: { ...change, ...(byCode ? { code } : { password }) } }),
+  );
+  const footer = <Button grow label={t('common.save')} writes="owner" busy={save.isPending} onPress={submit} />;
+  return (
+    <Sheet visible title={t('settings.payout.title')} onClose={onClose} footer={footer}>
+      <Fact label={t('settings.payout.current')} value={current ?? t('settings.payout.none')} />
+      <Bound control={form.control} name="payoutAccountRef">
+        {(field) => <TextField label={t('settings.payout.reference')} hint={t('settings.payout.referenceHint')} autoCapitalize="characters" autoComplete="off" autoCorrect={false} {...field} />}
+      </Bound>
+      {byCode ? (
+        <CodeSender email={email}>
+          <Bound control={form.control} name="code">
+            {(field) => <CodeField {...field} />}
+          </Bound>
+        </CodeSender>
+      ) : (
+        <Bound control={form.control} name="password">
+          {(field) => (
+            // As a current password, a browser would fill it in, and the field above with the e-mail address.
+            <PasswordField label={t('settings.payout.password')} autoComplete="new-password" {...field} />
+          )}
+        </Bound>
+      )}
+      {hasPassword && (
+        <Button kind="plain" label={t(byCode ? 'settings.payout.usePassword' : 'settings.payout.useCode')} onPress={() => setPrefersCode(!byCode)} />
+      )}
+    </Sheet>
+  );
+}
