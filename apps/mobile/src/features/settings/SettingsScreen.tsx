@@ -4,7 +4,7 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button, Card, Column, confirm, Divider, IconTile, LinkRow, Notice, Pill, Row, Screen, Text } from '@/components';
 import { AddressProofSheet } from '@/features/accounts';
-import { useUnsentReplyCount } from '@/features/inbox';
+import { countUnsentReplies } from '@/features/inbox';
 import { NotificationSettings } from '@/features/notifications';
 import { useApi } from '@/hooks/useApi';
 import { useIsOwner } from '@/hooks/usePermissions';
@@ -50,8 +50,8 @@ function OwnerLinks({ onPayoutAccount }: { onPayoutAccount(): void }): ReactElem
 
 function SignOutButton(): ReactElement {
   const { t } = useTranslation();
-  const count = useUnsentReplyCount();
   const leave = async (): Promise<void> => {
+    const count = countUnsentReplies();
     const warning = {
       title: t('settings.unsent.title'),
       message: t('settings.unsent.message', { count }),
