@@ -41,7 +41,9 @@ test('check 1: a new account registers, then sees the review banner and the empt
 
 test('an invited address signs in by code and joins, and is signed out when removed', async () => {
   const email = newAddress();
-  const owner = await app.open(await app.newSeller({ businessName: 'Quay Supplies' }), '/settings/team', { viewport: DESKTOP });
+  const owner = await app.open(await app.newSeller({ businessName: 'Quay Supplies' }), '/settings/team', {
+    viewport: DESKTOP,
+  });
   await fill(owner, 'E-mail address', email);
   await button(owner, 'Send invitation').click();
   await expect(owner.getByText(/^Can join until/)).toBeVisible();

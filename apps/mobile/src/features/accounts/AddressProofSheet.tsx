@@ -21,7 +21,15 @@ export function AddressProofSheet({ email, onClose }: { email: string; onClose()
     },
   });
   const submit = form.handleSubmit((body) => prove.mutate({ body }));
-  const footer = <Button grow label={t('accounts.proof.confirm')} writes="anyone" busy={prove.isPending} onPress={submit} />;
+  const footer = (
+    <Button
+      grow
+      label={t('accounts.proof.confirm')}
+      writes="anyone"
+      busy={prove.isPending}
+      onPress={submit}
+    />
+  );
   return (
     <Sheet visible title={t('accounts.proof.title')} onClose={onClose} footer={footer}>
       <CodeSender email={email}>

@@ -16,7 +16,11 @@ type Way = 'verify' | 'reset';
 
 const codeStepSchema = authApi.verify.body.extend({ password: authApi.reset.body.shape.password.optional() });
 
-function AddressStep({ email, onEmail, onSent }: AddressProps & { onSent(email: string): void }): ReactElement {
+function AddressStep({
+  email,
+  onEmail,
+  onSent,
+}: AddressProps & { onSent(email: string): void }): ReactElement {
   const { t } = useTranslation();
   const form = useForm({ resolver: zodResolver(authApi.code.body), defaultValues: { email } });
   const submit = submitterOf(form, (body) => api(authApi.code, { body }).then(() => onSent(body.email)));
@@ -37,7 +41,12 @@ function AddressStep({ email, onEmail, onSent }: AddressProps & { onSent(email: 
         )}
       </Bound>
       <FormFault control={form.control} />
-      <Button kind="accent" label={t('accounts.code.send')} busy={form.formState.isSubmitting} onPress={submit} />
+      <Button
+        kind="accent"
+        label={t('accounts.code.send')}
+        busy={form.formState.isSubmitting}
+        onPress={submit}
+      />
     </>
   );
 }
@@ -51,7 +60,9 @@ function CodeStep({ way, email }: { way: Way; email: string }): ReactElement {
   });
   const submit = submitterOf(form, async ({ password, ...proof }) => {
     const body = { ...proof, ...tokenDelivery };
-    await signIn(await (password ? api(authApi.reset, { body: { ...body, password } }) : api(authApi.verify, { body })));
+    await signIn(
+      await (password ? api(authApi.reset, { body: { ...body, password } }) : api(authApi.verify, { body })),
+    );
   });
   return (
     <>
@@ -61,12 +72,23 @@ function CodeStep({ way, email }: { way: Way; email: string }): ReactElement {
       {resetting && (
         <Bound control={form.control} name="password">
           {(field) => (
-            <PasswordField {...field} label={t('accounts.newPassword')} hint={t('accounts.passwordHint')} autoComplete="new-password" onSubmitEditing={submit} />
+            <PasswordField
+              {...field}
+              label={t('accounts.newPassword')}
+              hint={t('accounts.passwordHint')}
+              autoComplete="new-password"
+              onSubmitEditing={submit}
+            />
           )}
         </Bound>
       )}
       <FormFault control={form.control} />
-      <Button kind="accent" label={t(resetting ? 'accounts.code.setPassword' : 'accounts.signIn')} busy={form.formState.isSubmitting} onPress={submit} />
+      <Button
+        kind="accent"
+        label={t(resetting ? 'accounts.code.setPassword' : 'accounts.signIn')}
+        busy={form.formState.isSubmitting}
+        onPress={submit}
+      />
     </>
   );
 }

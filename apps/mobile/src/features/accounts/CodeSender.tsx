@@ -30,7 +30,11 @@ export function CodeSender({ email, alreadySent = false, children }: CodeSenderP
   );
   return (
     <>
-      {sent ? <Text role="status">{t('accounts.code.sent', { email, minutes: CODE_MINUTES })}</Text> : sendButton}
+      {sent ? (
+        <Text role="status">{t('accounts.code.sent', { email, minutes: CODE_MINUTES })}</Text>
+      ) : (
+        sendButton
+      )}
       {children}
       {sent && sendButton}
     </>

@@ -34,8 +34,21 @@ export function CountryField({ value, onChange, error }: CountryFieldProps): Rea
   };
   return (
     <Column gap="none">
-      <SelectField label={t('accounts.profile.country')} options={COUNTRIES} value={value} onChange={choose} error={error} />
-      <Button kind="plain" icon="locate-outline" label={t('accounts.profile.locate')} busy={search === 'running'} onPress={locate} style={{ alignSelf: 'flex-start' }} />
+      <SelectField
+        label={t('accounts.profile.country')}
+        options={COUNTRIES}
+        value={value}
+        onChange={choose}
+        error={error}
+      />
+      <Button
+        kind="plain"
+        icon="locate-outline"
+        label={t('accounts.profile.locate')}
+        busy={search === 'running'}
+        onPress={locate}
+        style={{ alignSelf: 'flex-start' }}
+      />
       {search && search !== 'running' && (
         <Text variant="caption" ink="amber" role="status">
           {t(`accounts.profile.${search}`)}

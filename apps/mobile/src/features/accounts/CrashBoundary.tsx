@@ -20,7 +20,13 @@ function CrashScreen({ onRetry }: { onRetry(): void }): ReactElement {
   );
   return (
     <Column grow justify="center" role="alert">
-      <EmptyState icon="warning-outline" tone="red" title={t('accounts.crash.title')} hint={t('accounts.crash.hint')} action={ways} />
+      <EmptyState
+        icon="warning-outline"
+        tone="red"
+        title={t('accounts.crash.title')}
+        hint={t('accounts.crash.hint')}
+        action={ways}
+      />
     </Column>
   );
 }

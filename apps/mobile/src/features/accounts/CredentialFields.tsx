@@ -13,10 +13,18 @@ const verbatim = { autoCapitalize: 'none', autoCorrect: false } as const;
 
 export function EmailField(props: Props): ReactElement {
   const { t } = useTranslation();
-  return <TextField label={t('accounts.email')} inputMode="email" autoComplete="email" {...verbatim} {...props} />;
+  return (
+    <TextField label={t('accounts.email')} inputMode="email" autoComplete="email" {...verbatim} {...props} />
+  );
 }
 
-export function PasswordField({ label, hint, error, onChange, ...input }: Props & { label: string }): ReactElement {
+export function PasswordField({
+  label,
+  hint,
+  error,
+  onChange,
+  ...input
+}: Props & { label: string }): ReactElement {
   const { t } = useTranslation();
   const styles = useFieldStyles();
   const [shown, setShown] = useState(false);

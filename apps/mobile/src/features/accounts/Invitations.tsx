@@ -22,12 +22,24 @@ export function Invitations({ email }: { email: string }): ReactElement {
           icon="people-outline"
           title={t('accounts.registration.invited', { name })}
           action={
-            <Button label={t('accounts.registration.join')} aria-label={t('accounts.registration.joinNamed', { name })} writes="anyone" busy={accept.isPending} onPress={() => accept.mutate({ params: { id } })} />
+            <Button
+              label={t('accounts.registration.join')}
+              aria-label={t('accounts.registration.joinNamed', { name })}
+              writes="anyone"
+              busy={accept.isPending}
+              onPress={() => accept.mutate({ params: { id } })}
+            />
           }
         />
       ))}
       {standing?.addressProved === false && (
-        <LinkRow icon="people-outline" tone="green" title={t('accounts.registration.expectingInvitation')} subtitle={t('accounts.proof.title')} onPress={() => setProving(true)} />
+        <LinkRow
+          icon="people-outline"
+          tone="green"
+          title={t('accounts.registration.expectingInvitation')}
+          subtitle={t('accounts.proof.title')}
+          onPress={() => setProving(true)}
+        />
       )}
       {standing?.addressProved && standing.invitations.length === 0 && (
         <Text variant="caption">{t('accounts.registration.noInvitation', { email })}</Text>

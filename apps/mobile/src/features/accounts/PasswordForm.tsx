@@ -17,11 +17,17 @@ export interface AddressProps {
   onEmail(email: string): void;
 }
 
-export function PasswordForm({ way, email, onEmail }: AddressProps & { way: 'login' | 'register' }): ReactElement {
+export function PasswordForm({
+  way,
+  email,
+  onEmail,
+}: AddressProps & { way: 'login' | 'register' }): ReactElement {
   const { t } = useTranslation();
   const passwordInput = useRef<TextInput>(null);
   const form = useForm({ resolver: zodResolver(authApi[way].body), defaultValues: { email, password: '' } });
-  const submit = submitterOf(form, async (values) => signIn(await api(authApi[way], { body: { ...values, ...tokenDelivery } })));
+  const submit = submitterOf(form, async (values) =>
+    signIn(await api(authApi[way], { body: { ...values, ...tokenDelivery } })),
+  );
   const creating = way === 'register';
   return (
     <>
@@ -52,7 +58,12 @@ export function PasswordForm({ way, email, onEmail }: AddressProps & { way: 'log
         )}
       </Bound>
       <FormFault control={form.control} />
-      <Button kind="accent" label={t(creating ? 'accounts.create' : 'accounts.signIn')} busy={form.formState.isSubmitting} onPress={submit} />
+      <Button
+        kind="accent"
+        label={t(creating ? 'accounts.create' : 'accounts.signIn')}
+        busy={form.formState.isSubmitting}
+        onPress={submit}
+      />
     </>
   );
 }

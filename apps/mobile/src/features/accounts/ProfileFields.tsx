@@ -18,7 +18,10 @@ export function useCountryFacts(control: Control<SellerProfile>): CountryFacts |
 }
 
 /** The business's details, for Registration and Settings alike. */
-export function ProfileFields(props: { control: Control<SellerProfile>; currencyFixed?: boolean }): ReactElement {
+export function ProfileFields(props: {
+  control: Control<SellerProfile>;
+  currencyFixed?: boolean;
+}): ReactElement {
   const { control, currencyFixed } = props;
   const { t } = useTranslation();
   const nearby = useCountryFacts(control)?.timeZones;
@@ -30,7 +33,14 @@ export function ProfileFields(props: { control: Control<SellerProfile>; currency
   return (
     <>
       <Bound control={control} name="businessName">
-        {(field) => <TextField label={t('accounts.profile.businessName')} autoCapitalize="words" autoComplete="organization" {...field} />}
+        {(field) => (
+          <TextField
+            label={t('accounts.profile.businessName')}
+            autoCapitalize="words"
+            autoComplete="organization"
+            {...field}
+          />
+        )}
       </Bound>
       <Bound control={control} name="country">
         {(field) => <CountryField {...field} />}
@@ -50,13 +60,28 @@ export function ProfileFields(props: { control: Control<SellerProfile>; currency
         {(field) => <TimeZoneField nearby={nearby} {...field} />}
       </Bound>
       <Bound control={control} name="categoryFocusId">
-        {(field) => <SelectField<string | null> label={t('accounts.profile.categoryFocus')} options={focuses} {...field} />}
+        {(field) => (
+          <SelectField<string | null>
+            label={t('accounts.profile.categoryFocus')}
+            options={focuses}
+            {...field}
+          />
+        )}
       </Bound>
       <Bound control={control} name="contactName">
-        {(field) => <TextField label={t('accounts.profile.contactName')} autoCapitalize="words" autoComplete="name" {...field} />}
+        {(field) => (
+          <TextField
+            label={t('accounts.profile.contactName')}
+            autoCapitalize="words"
+            autoComplete="name"
+            {...field}
+          />
+        )}
       </Bound>
       <Bound control={control} name="phone">
-        {(field) => <TextField label={t('accounts.profile.phone')} inputMode="tel" autoComplete="tel" {...field} />}
+        {(field) => (
+          <TextField label={t('accounts.profile.phone')} inputMode="tel" autoComplete="tel" {...field} />
+        )}
       </Bound>
     </>
   );

@@ -14,7 +14,14 @@ import { Invitations } from './Invitations';
 import { ProfileFields, useCountryFacts } from './ProfileFields';
 import { WelcomeFrame } from './WelcomeFrame';
 
-const BLANK = { businessName: '', country: '', currency: '', categoryFocusId: null, contactName: '', phone: '' };
+const BLANK = {
+  businessName: '',
+  country: '',
+  currency: '',
+  categoryFocusId: null,
+  contactName: '',
+  phone: '',
+};
 
 /** The currency follows the country until the seller chooses one. */
 function useSuggestedCurrency({ control, getValues, setValue }: UseFormReturn<SellerProfile>): void {
@@ -47,7 +54,13 @@ export default function RegistrationScreen(): ReactElement {
       <ProfileFields control={form.control} />
       <OfflineBanner />
       {Object.keys(form.formState.errors).length > 0 && <Notice message={t('accounts.profile.faults')} />}
-      <Button kind="accent" label={t('accounts.registration.submit')} writes="anyone" busy={register.isPending} onPress={form.handleSubmit((body) => register.mutate({ body }))} />
+      <Button
+        kind="accent"
+        label={t('accounts.registration.submit')}
+        writes="anyone"
+        busy={register.isPending}
+        onPress={form.handleSubmit((body) => register.mutate({ body }))}
+      />
       <Row>
         <Text variant="caption" grow>
           {t('accounts.registration.signedInAs', { email })}

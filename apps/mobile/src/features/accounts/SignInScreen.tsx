@@ -19,7 +19,12 @@ export default function SignInScreen(): ReactElement {
       )}
       {way === 'login' && (
         <>
-          <Button kind="outline" icon="mail-outline" label={t('accounts.useCode')} onPress={() => setWay('verify')} />
+          <Button
+            kind="outline"
+            icon="mail-outline"
+            label={t('accounts.useCode')}
+            onPress={() => setWay('verify')}
+          />
           <Button kind="plain" label={t('accounts.forgot')} onPress={() => setWay('reset')} />
         </>
       )}
@@ -30,7 +35,12 @@ export default function SignInScreen(): ReactElement {
           <Button kind="plain" label={t('accounts.create')} onPress={() => setWay('register')} />
         </Row>
       ) : (
-        <Button kind="plain" icon="arrow-back" label={t('accounts.backToSignIn')} onPress={() => setWay('login')} />
+        <Button
+          kind="plain"
+          icon="arrow-back"
+          label={t('accounts.backToSignIn')}
+          onPress={() => setWay('login')}
+        />
       )}
     </WelcomeFrame>
   );

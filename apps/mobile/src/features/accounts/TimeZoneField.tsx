@@ -28,12 +28,25 @@ export function TimeZoneField({ nearby, ...field }: TimeZoneFieldProps): ReactEl
     [value, nearby, offsets, t],
   );
   // Offered, never applied: the owner may well work far from where the business is registered.
-  const suggestion = nearby?.some((zone) => offsets.get(zone) === offsets.get(value)) ? undefined : nearby?.[0];
+  const suggestion = nearby?.some((zone) => offsets.get(zone) === offsets.get(value))
+    ? undefined
+    : nearby?.[0];
   return (
     <Column gap="none">
-      <SelectField label={t('accounts.profile.timeZone')} hint={t('accounts.profile.timeZoneHint')} options={options} {...field} />
+      <SelectField
+        label={t('accounts.profile.timeZone')}
+        hint={t('accounts.profile.timeZoneHint')}
+        options={options}
+        {...field}
+      />
       {suggestion && (
-        <Button kind="plain" icon="time-outline" label={t('accounts.profile.useZone', { name: readable(suggestion) })} onPress={() => onChange(suggestion)} style={{ alignSelf: 'flex-start' }} />
+        <Button
+          kind="plain"
+          icon="time-outline"
+          label={t('accounts.profile.useZone', { name: readable(suggestion) })}
+          onPress={() => onChange(suggestion)}
+          style={{ alignSelf: 'flex-start' }}
+        />
       )}
     </Column>
   );

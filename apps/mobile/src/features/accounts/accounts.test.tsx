@@ -20,7 +20,8 @@ function deviceIs(position: { latitude: number; longitude: number } | 'denied') 
   jest.mocked(Location.getCurrentPositionAsync).mockResolvedValue({ coords: position } as never);
 }
 
-const type = async (label: string, text: string) => fireEvent.changeText(await screen.findByLabelText(label), text);
+const type = async (label: string, text: string) =>
+  fireEvent.changeText(await screen.findByLabelText(label), text);
 const press = async (name: string | RegExp) => fireEvent.press(await screen.findByRole('button', { name }));
 const tokens = { accessToken: 'access', refreshToken: 'refresh' };
 const standing = { addressProved: true, hasPassword: true, invitations: [] };
@@ -29,14 +30,31 @@ const nothing = { items: [], nextCursor: null };
 beforeEach(() => {
   serve(sellerApi.account, testAccount(null));
   serve(teamApi.standing, standing);
-  serve(placeApi.country, ({ params }) => ({ currency: params.code === 'DE' ? 'EUR' : 'JPY', timeZones: [] }));
+  serve(placeApi.country, ({ params }) => ({
+    currency: params.code === 'DE' ? 'EUR' : 'JPY',
+    timeZones: [],
+  }));
 });
 
 test('check 1: a new account registers, then sees the review banner and the empty Products', async () => {
   const registered = testAccount({ status: 'pending_review' });
-  const counts = { ordersWaiting: 0, ordersToShip: 0, returnsWaiting: 0, lowStock: 0, unreadMessages: 0, unreadNotifications: 0 };
+  const counts = {
+    ordersWaiting: 0,
+    ordersToShip: 0,
+    returnsWaiting: 0,
+    lowStock: 0,
+    unreadMessages: 0,
+    unreadNotifications: 0,
+  };
   const sales = { date: '2026-01-01', todaySales: '0.00', lastWeekSales: '0.00', recentSales: [] };
-  serve(homeApi.get, { ...counts, ...sales, hasProducts: false, featured: [], nextPayout: null, oldestOrders: [] });
+  serve(homeApi.get, {
+    ...counts,
+    ...sales,
+    hasProducts: false,
+    featured: [],
+    nextPayout: null,
+    oldestOrders: [],
+  });
   serve(productApi.list, nothing);
   serve(productApi.counts, { draft: 0, active: 0, paused: 0, archived: 0, featured: 0 });
   serve(authApi.register, tokens);
@@ -70,7 +88,10 @@ test('with location denied the country is chosen by hand, and a chosen currency 
   await renderApp('/', testAccount(null));
   await press('Use my location');
   expect(await screen.findByText(/Location is turned off/)).toBeOnTheScreen();
-  for (const [field, choice] of [['Currency', 'USD'], ['Country', 'Japan']] as const) {
+  for (const [field, choice] of [
+    ['Currency', 'USD'],
+    ['Country', 'Japan'],
+  ] as const) {
     fireEvent.press(screen.getByLabelText(`${field}: Choose`));
     await type('Search', choice);
     await press(choice);
@@ -109,7 +130,9 @@ test('a wrong password is explained, and a code resets it', async () => {
   await type('New password', 'a new password');
   await press('Set password');
   expect(await screen.findByText('Register your business')).toBeOnTheScreen();
-  expect(resets.map(({ body }) => body)).toMatchObject([{ email: 'owner@example.test', code: '123456', password: 'a new password' }]);
+  expect(resets.map(({ body }) => body)).toMatchObject([
+    { email: 'owner@example.test', code: '123456', password: 'a new password' },
+  ]);
 });
 
 test('a crashed screen offers a way back', () => {
@@ -119,7 +142,11 @@ test('a crashed screen offers a way back', () => {
     if (broken) throw new Error('broken');
     return <Text>Mended</Text>;
   }
-  render(<CrashBoundary><Fragile /></CrashBoundary>);
+  render(
+    <CrashBoundary>
+      <Fragile />
+    </CrashBoundary>,
+  );
   expect(screen.getByText('Something went wrong')).toBeOnTheScreen();
   broken = false;
   fireEvent.press(screen.getByRole('button', { name: 'Try again' }));

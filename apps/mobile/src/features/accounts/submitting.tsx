@@ -19,7 +19,11 @@ export function submitterOf<Values extends FieldValues, Output>(
   return async () => void (await submit());
 }
 
-export function FormFault<Values extends FieldValues, Output>({ control }: { control: Control<Values, unknown, Output> }): ReactElement | null {
+export function FormFault<Values extends FieldValues, Output>({
+  control,
+}: {
+  control: Control<Values, unknown, Output>;
+}): ReactElement | null {
   const message = useFormState({ control }).errors.root?.message;
   return message ? <Notice tone="red" icon="alert-circle-outline" message={message} /> : null;
 }

@@ -34,14 +34,24 @@ export default function BusinessProfileScreen(): ReactElement {
   });
   // Only what was edited is sent, so a change made on another device meanwhile is not undone.
   const submit = form.handleSubmit((profile) =>
-    save.mutate({ body: Object.fromEntries(Object.entries(profile).filter(([name]) => name in dirtyFields)) }),
+    save.mutate({
+      body: Object.fromEntries(Object.entries(profile).filter(([name]) => name in dirtyFields)),
+    }),
   );
   return (
     <Screen
       title={t('settings.profile.title')}
       icon="business-outline"
       body="form"
-      footer={<Button label={t('common.save')} writes="owner" disabled={!isDirty} busy={save.isPending} onPress={submit} />}
+      footer={
+        <Button
+          label={t('common.save')}
+          writes="owner"
+          disabled={!isDirty}
+          busy={save.isPending}
+          onPress={submit}
+        />
+      }
     >
       <Card>
         <ProfileFields control={form.control} currencyFixed={Object.values(counts ?? {}).some(Boolean)} />

@@ -12,9 +12,17 @@ import { useSeller } from '@/services/session-store';
 import { toast } from '@/services/toast';
 
 const schemaFor = (byCode: boolean) =>
-  z.object({ payoutAccountRef, password: byCode ? z.string() : currentPassword, code: byCode ? oneTimeCode : z.string() });
+  z.object({
+    payoutAccountRef,
+    password: byCode ? z.string() : currentPassword,
+    code: byCode ? oneTimeCode : z.string(),
+  });
 
-export function PayoutAccountSheet(props: { email: string; hasPassword: boolean; onClose(): void }): ReactElement {
+export function PayoutAccountSheet(props: {
+  email: string;
+  hasPassword: boolean;
+  onClose(): void;
+}): ReactElement {
   const { email, hasPassword, onClose } = props;
   const { t } = useTranslation();
   const current = useSeller().payoutAccountRef;
@@ -34,12 +42,23 @@ export function PayoutAccountSheet(props: { email: string; hasPassword: boolean;
   const submit = form.handleSubmit(({ password, code, ...change }) =>
     save.mutate({ body: { ...change, ...(byCode ? { code } : { password }) } }),
   );
-  const footer = <Button grow label={t('common.save')} writes="owner" busy={save.isPending} onPress={submit} />;
+  const footer = (
+    <Button grow label={t('common.save')} writes="owner" busy={save.isPending} onPress={submit} />
+  );
   return (
     <Sheet visible title={t('settings.payout.title')} onClose={onClose} footer={footer}>
       <Fact label={t('settings.payout.current')} value={current ?? t('settings.payout.none')} />
       <Bound control={form.control} name="payoutAccountRef">
-        {(field) => <TextField label={t('settings.payout.reference')} hint={t('settings.payout.referenceHint')} autoCapitalize="characters" autoComplete="off" autoCorrect={false} {...field} />}
+        {(field) => (
+          <TextField
+            label={t('settings.payout.reference')}
+            hint={t('settings.payout.referenceHint')}
+            autoCapitalize="characters"
+            autoComplete="off"
+            autoCorrect={false}
+            {...field}
+          />
+        )}
       </Bound>
       {byCode ? (
         <CodeSender email={email}>
@@ -56,7 +75,11 @@ export function PayoutAccountSheet(props: { email: string; hasPassword: boolean;
         </Bound>
       )}
       {hasPassword && (
-        <Button kind="plain" label={t(byCode ? 'settings.payout.usePassword' : 'settings.payout.useCode')} onPress={() => setPrefersCode(!byCode)} />
+        <Button
+          kind="plain"
+          label={t(byCode ? 'settings.payout.usePassword' : 'settings.payout.useCode')}
+          onPress={() => setPrefersCode(!byCode)}
+        />
       )}
     </Sheet>
   );

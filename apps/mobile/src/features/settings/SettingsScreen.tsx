@@ -2,7 +2,20 @@ import { countryName } from '@seller-console/domain';
 import { teamApi } from '@seller-console/domain/accounts';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button, Card, Column, confirm, Divider, IconTile, LinkRow, Notice, Pill, Row, Screen, Text } from '@/components';
+import {
+  Button,
+  Card,
+  Column,
+  confirm,
+  Divider,
+  IconTile,
+  LinkRow,
+  Notice,
+  Pill,
+  Row,
+  Screen,
+  Text,
+} from '@/components';
 import { AddressProofSheet } from '@/features/accounts';
 import { countUnsentReplies } from '@/features/inbox';
 import { NotificationSettings } from '@/features/notifications';
@@ -23,8 +36,12 @@ function BusinessCard(): ReactElement {
       <Row gap="md">
         <IconTile name="storefront-outline" tone="orange" size={56} />
         <Column gap="xxs" align="flex-start" grow>
-          <Text variant="title" numberOfLines={2}>{businessName}</Text>
-          <Text variant="caption">{[countryName(country), currency, timeZone.replaceAll('_', ' ')].join(' · ')}</Text>
+          <Text variant="title" numberOfLines={2}>
+            {businessName}
+          </Text>
+          <Text variant="caption">
+            {[countryName(country), currency, timeZone.replaceAll('_', ' ')].join(' · ')}
+          </Text>
           <Pill label={t(`settings.status.${status}`)} tone={STATUS_TONES[status]} />
         </Column>
       </Row>
@@ -37,13 +54,37 @@ function OwnerLinks({ onPayoutAccount }: { onPayoutAccount(): void }): ReactElem
   const { payoutAccountRef } = useSeller();
   return (
     <Card title={t('settings.business')}>
-      <LinkRow icon="business-outline" tone="blue" title={t('settings.profile.title')} subtitle={t('settings.profile.hint')} onPress={() => open('BusinessProfile')} />
+      <LinkRow
+        icon="business-outline"
+        tone="blue"
+        title={t('settings.profile.title')}
+        subtitle={t('settings.profile.hint')}
+        onPress={() => open('BusinessProfile')}
+      />
       <Divider />
-      <LinkRow icon="card-outline" tone="green" title={t('settings.payout.title')} subtitle={payoutAccountRef ?? t('settings.payout.none')} onPress={onPayoutAccount} />
+      <LinkRow
+        icon="card-outline"
+        tone="green"
+        title={t('settings.payout.title')}
+        subtitle={payoutAccountRef ?? t('settings.payout.none')}
+        onPress={onPayoutAccount}
+      />
       <Divider />
-      <LinkRow icon="return-down-back-outline" tone="orange" title={t('settings.refunds.title')} subtitle={t('settings.refunds.hint')} onPress={() => open('RefundSettings')} />
+      <LinkRow
+        icon="return-down-back-outline"
+        tone="orange"
+        title={t('settings.refunds.title')}
+        subtitle={t('settings.refunds.hint')}
+        onPress={() => open('RefundSettings')}
+      />
       <Divider />
-      <LinkRow icon="people-outline" tone="purple" title={t('settings.team.title')} subtitle={t('settings.team.hint')} onPress={() => open('Team')} />
+      <LinkRow
+        icon="people-outline"
+        tone="purple"
+        title={t('settings.team.title')}
+        subtitle={t('settings.team.hint')}
+        onPress={() => open('Team')}
+      />
     </Card>
   );
 }
@@ -72,18 +113,39 @@ export default function SettingsScreen(): ReactElement {
   const [sheet, setSheet] = useState<'payout' | 'proof'>();
   const close = (): void => setSheet(undefined);
   return (
-    <Screen title={t('common.nav.Settings')} subtitle={t('settings.subtitle')} icon="settings-outline" level="section" body="form">
+    <Screen
+      title={t('common.nav.Settings')}
+      subtitle={t('settings.subtitle')}
+      icon="settings-outline"
+      level="section"
+      body="form"
+    >
       <BusinessCard />
-      {owner ? <OwnerLinks onPayoutAccount={() => setSheet('payout')} /> : <Notice tone="blue" message={t('settings.ownerOnly')} />}
+      {owner ? (
+        <OwnerLinks onPayoutAccount={() => setSheet('payout')} />
+      ) : (
+        <Notice tone="blue" message={t('settings.ownerOnly')} />
+      )}
       <NotificationSettings />
-      <Card title={t('settings.account')} action={<Pill label={t(owner ? 'settings.role.owner' : 'settings.role.staff')} tone="navy" />}>
+      <Card
+        title={t('settings.account')}
+        action={<Pill label={t(owner ? 'settings.role.owner' : 'settings.role.staff')} tone="navy" />}
+      >
         <Text selectable>{email}</Text>
         {standing?.addressProved === false && (
-          <LinkRow icon="mail-unread-outline" tone="amber" title={t('accounts.proof.title')} subtitle={t('settings.proofHint')} onPress={() => setSheet('proof')} />
+          <LinkRow
+            icon="mail-unread-outline"
+            tone="amber"
+            title={t('accounts.proof.title')}
+            subtitle={t('settings.proofHint')}
+            onPress={() => setSheet('proof')}
+          />
         )}
         <SignOutButton />
       </Card>
-      {sheet === 'payout' && <PayoutAccountSheet email={email} hasPassword={standing?.hasPassword ?? true} onClose={close} />}
+      {sheet === 'payout' && (
+        <PayoutAccountSheet email={email} hasPassword={standing?.hasPassword ?? true} onClose={close} />
+      )}
       {sheet === 'proof' && <AddressProofSheet email={email} onClose={close} />}
     </Screen>
   );

@@ -3,7 +3,19 @@ import { teamApi, type Team } from '@seller-console/domain/accounts';
 import type { ReactElement, ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { Button, Card, Column, confirm, IconButton, IconTile, Loaded, Notice, Row, Screen, Text } from '@/components';
+import {
+  Button,
+  Card,
+  Column,
+  confirm,
+  IconButton,
+  IconTile,
+  Loaded,
+  Notice,
+  Row,
+  Screen,
+  Text,
+} from '@/components';
 import { Bound, showRefusal } from '@/components/fields/Bound';
 import { EmailField } from '@/features/accounts';
 import { useAction } from '@/hooks/useAction';
@@ -27,14 +39,29 @@ function InviteCard(): ReactElement {
     <Card title={t('settings.team.inviteTitle')} icon="person-add-outline" tone="green">
       <Text ink="muted">{t('settings.team.rights')}</Text>
       <Bound control={form.control} name="email">
-        {(field) => <EmailField {...field} autoComplete="off" enterKeyHint="send" onSubmitEditing={() => void submit()} />}
+        {(field) => (
+          <EmailField
+            {...field}
+            autoComplete="off"
+            enterKeyHint="send"
+            onSubmitEditing={() => void submit()}
+          />
+        )}
       </Bound>
       <Button label={t('settings.team.invite')} writes="owner" busy={invite.isPending} onPress={submit} />
     </Card>
   );
 }
 
-function Person({ email, note, children }: { email: string; note: string; children: ReactNode }): ReactElement {
+function Person({
+  email,
+  note,
+  children,
+}: {
+  email: string;
+  note: string;
+  children: ReactNode;
+}): ReactElement {
   return (
     <Row gap="md">
       <IconTile name="person-outline" tone="grey" />
@@ -51,7 +78,9 @@ function People({ members, invitations }: Team): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
   const remove = useAction(teamApi.remove, { onSuccess: () => toast.success(t('settings.team.removed')) });
-  const withdraw = useAction(teamApi.withdraw, { onSuccess: () => toast.success(t('settings.team.withdrawn')) });
+  const withdraw = useAction(teamApi.withdraw, {
+    onSuccess: () => toast.success(t('settings.team.withdrawn')),
+  });
   const askToRemove = async (id: string, email: string): Promise<void> => {
     const agreed = await confirm({
       title: t('settings.team.removeTitle'),
@@ -67,7 +96,14 @@ function People({ members, invitations }: Team): ReactElement {
         {members.map(({ userId, email, role }) => (
           <Person key={userId} email={email} note={t(`settings.role.${role}`)}>
             {role === 'staff' && (
-              <IconButton icon="trash-outline" ink="red" label={t('settings.team.removeNamed', { email })} writes="owner" disabled={remove.isPending} onPress={() => askToRemove(userId, email)} />
+              <IconButton
+                icon="trash-outline"
+                ink="red"
+                label={t('settings.team.removeNamed', { email })}
+                writes="owner"
+                disabled={remove.isPending}
+                onPress={() => askToRemove(userId, email)}
+              />
             )}
           </Person>
         ))}
@@ -76,7 +112,13 @@ function People({ members, invitations }: Team): ReactElement {
         <Card title={t('settings.team.invitations')}>
           {invitations.map(({ id, email, expiresAt }) => (
             <Person key={id} email={email} note={t('settings.team.until', { date: format.date(expiresAt) })}>
-              <IconButton icon="close" label={t('settings.team.withdraw', { email })} writes="owner" disabled={withdraw.isPending} onPress={() => withdraw.mutate({ params: { id } })} />
+              <IconButton
+                icon="close"
+                label={t('settings.team.withdraw', { email })}
+                writes="owner"
+                disabled={withdraw.isPending}
+                onPress={() => withdraw.mutate({ params: { id } })}
+              />
             </Person>
           ))}
         </Card>

@@ -5,7 +5,8 @@ import { accountStorage } from '@/services/account-storage';
 import { fakeSocket } from '../../../test/fake-socket';
 import { refuse, renderApp, serve, testAccount } from '../../../test/render-app';
 
-const type = async (label: string, text: string) => fireEvent.changeText(await screen.findByLabelText(label), text);
+const type = async (label: string, text: string) =>
+  fireEvent.changeText(await screen.findByLabelText(label), text);
 const press = async (name: string | RegExp) => fireEvent.press(await screen.findByRole('button', { name }));
 const { userId, seller } = testAccount();
 
@@ -37,11 +38,16 @@ test('a wrong password for the payout account shows by its field, and a code doe
   await type('One-time code', '123456');
   await press('Save');
   expect(await screen.findByText('Payout account saved')).toBeOnTheScreen();
-  expect(changes.map(({ body }) => body)).toEqual([{ payoutAccountRef: 'GB33BUKB20201555555555', code: '123456' }]);
+  expect(changes.map(({ body }) => body)).toEqual([
+    { payoutAccountRef: 'GB33BUKB20201555555555', code: '123456' },
+  ]);
 });
 
 test('removing staff asks first', async () => {
-  serve(teamApi.get, { members: [{ userId: seller!.id, email: 'desk@example.test', role: 'staff' }], invitations: [] });
+  serve(teamApi.get, {
+    members: [{ userId: seller!.id, email: 'desk@example.test', role: 'staff' }],
+    invitations: [],
+  });
   const removals = serve(teamApi.remove, {});
   await renderApp('/settings/team');
   await press('Remove desk@example.test');
@@ -59,7 +65,12 @@ test("staff are offered none of the owner's settings", async () => {
 });
 
 test('signing out warns of an unsent reply, then wipes it', async () => {
-  const reply = { clientId: userId, threadId: seller!.id, body: 'On its way', at: '2026-01-01T00:00:00.000Z' };
+  const reply = {
+    clientId: userId,
+    threadId: seller!.id,
+    body: 'On its way',
+    at: '2026-01-01T00:00:00.000Z',
+  };
   await accountStorage(userId).setItem('outbox', JSON.stringify({ state: { replies: [reply] }, version: 0 }));
   fakeSocket.reachable = false;
   serve(authApi.logout, {});
