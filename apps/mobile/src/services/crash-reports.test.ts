@@ -50,7 +50,7 @@ test('errors and failed calls are reported, with no message body, token or buyer
   for (const expected of [
     'TypeError',
     'RangeError',
-    'crash-reports.test.ts',
+    '"lineno":',
     'POST /orders/:id/accept failed: 500',
   ]) {
     expect(sent).toContain(expected);
