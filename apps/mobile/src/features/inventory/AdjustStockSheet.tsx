@@ -61,6 +61,8 @@ function AdjustmentFields({
       <Bound control={control} name="quantity">
         {(field) => (
           <QuantityField
+            // Mounted anew, so that the focus returns here after a choice of mode.
+            key={mode}
             label={t(`inventory.sheet.quantity.${mode}`)}
             hint={hints[mode]}
             autoFocus

@@ -1,7 +1,7 @@
 import type { InventoryItem } from '@seller-console/domain/inventory';
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button, Card, Column, Divider, IconButton, Row, Tappable, Text } from '@/components';
+import { Button, Card, Column, Divider, Row, Tappable, Text } from '@/components';
 import { space } from '@/constants/theme';
 import { MediaImage } from '@/features/media';
 import { useLayout } from '@/hooks/useLayout';
@@ -19,13 +19,6 @@ export const InventoryRow = memo(function InventoryRow({ item, onAdjust }: RowPr
   const { t } = useTranslation();
   const styles = useStyles();
   const { desktop } = useLayout();
-  const name = t('inventory.adjustProduct', { name: item.name });
-  const adjust = {
-    kind: 'outline',
-    icon: 'swap-vertical',
-    writes: 'owner',
-    onPress: () => onAdjust(item.id),
-  } as const;
   return (
     <Card style={styles.card}>
       <Row gap="md">
@@ -48,11 +41,14 @@ export const InventoryRow = memo(function InventoryRow({ item, onAdjust }: RowPr
             <StockFigures item={item} />
           </Column>
         )}
-        {desktop ? (
-          <Button label={t('inventory.adjust')} aria-label={name} {...adjust} />
-        ) : (
-          <IconButton label={name} {...adjust} />
-        )}
+        <Button
+          kind="outline"
+          writes="owner"
+          label={t('inventory.adjust')}
+          aria-label={t('inventory.adjustProduct', { name: item.name })}
+          onPress={() => onAdjust(item.id)}
+          style={!desktop && styles.narrow}
+        />
       </Row>
       {!desktop && <Divider />}
       {!desktop && <StockFigures item={item} />}
@@ -63,5 +59,6 @@ export const InventoryRow = memo(function InventoryRow({ item, onAdjust }: RowPr
 const useStyles = themedStyles(() => ({
   card: { padding: space.md, gap: space.sm },
   product: { flex: 1, minWidth: 0, flexDirection: 'row', alignItems: 'center', gap: space.md },
+  narrow: { paddingHorizontal: space.sm },
   tags: { rowGap: space.xxs },
 }));

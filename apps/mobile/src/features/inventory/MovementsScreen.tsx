@@ -81,7 +81,6 @@ export default function MovementsScreen(): ReactElement {
         position && (
           <Button
             grow={!wide}
-            icon="swap-vertical"
             label={t('inventory.sheet.title')}
             writes="owner"
             onPress={() => setAdjusting(true)}

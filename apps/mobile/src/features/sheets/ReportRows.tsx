@@ -80,7 +80,7 @@ export function ReportRows({
     () => rowsOf(report, group).map((item, at) => ({ ...item, id: `${group}${at}` })),
     [report, group],
   );
-  const options = GROUPS.map((value) => ({
+  const options = GROUPS.filter((value) => counts[value] > 0).map((value) => ({
     value,
     label: t(`sheets.groups.${value}`),
     count: counts[value],
@@ -94,7 +94,9 @@ export function ReportRows({
       ListHeaderComponent={
         <Column style={{ paddingVertical: space.xs }}>
           {children}
-          <Chips wrap label={t('sheets.outcome')} options={options} value={group} onChange={setGroup} />
+          {options.length > 0 && (
+            <Chips wrap label={t('sheets.outcome')} options={options} value={group} onChange={setGroup} />
+          )}
         </Column>
       }
       ListFooterComponent={

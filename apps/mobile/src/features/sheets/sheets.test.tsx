@@ -1,5 +1,5 @@
 import { sheetApi, type ImportReport } from '@seller-console/domain/sheets';
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import { getDocumentAsync } from 'expo-document-picker';
 import { refuse, renderApp, serve } from '../../../test/render-app';
 
@@ -35,7 +35,8 @@ async function chooseFile(size = 100): Promise<void> {
   const assets = [{ name: 'prices.csv', uri: 'file:///prices.csv', size, lastModified: 0 }];
   jest.mocked(getDocumentAsync).mockResolvedValue({ canceled: false, assets });
   await renderApp('/import');
-  fireEvent.press(await screen.findByRole('button', { name: 'Choose a file' }));
+  const choose = await screen.findByRole('button', { name: 'Choose a file' });
+  await act(async () => fireEvent.press(choose));
 }
 
 test('a sheet is previewed by row and cause, and stored only when confirmed', async () => {

@@ -50,7 +50,7 @@ export const sheets = {
   recountOn: 'Every count in the sheet is applied, also those that were imported before.',
   outcome: 'Rows by outcome',
   groups: { create: 'New', update: 'Changed', rejected: 'Rejected', notices: 'Notes' },
-  noRows: 'No rows here',
+  noRows: 'This sheet changes nothing',
   row: 'Row {{row}}',
   change: '{{field}}: {{from}} → {{to}}',
   value: '{{field}}: {{to}}',
