@@ -1,7 +1,8 @@
 import { namedShipment, type NamedShipment } from './batches';
 
 export interface PastedShipments {
-  shipments: (NamedShipment & { line: number })[];
+  /** Each with the line that it was read from. */
+  shipments: (NamedShipment & { line: string })[];
   /** The lines, counted from 1, that do not hold an order and a tracking number. */
   unreadable: number[];
 }
@@ -23,7 +24,7 @@ export function readPastedShipments(pasted: string): PastedShipments {
     if (isFirst && /^"?order\D*tracking\D*$/i.test(line)) continue;
     const [order, trackingNo, carrier, ...extra] = cellsOf(line);
     const read = namedShipment.safeParse({ order, trackingNo, carrier: carrier || undefined });
-    if (read.success && !extra.some(Boolean)) result.shipments.push({ ...read.data, line: index + 1 });
+    if (read.success && !extra.some(Boolean)) result.shipments.push({ ...read.data, line });
     else result.unreadable.push(index + 1);
   }
   return result;

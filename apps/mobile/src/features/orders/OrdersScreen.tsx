@@ -1,10 +1,50 @@
+import { orderApi } from '@seller-console/domain/orders';
 import type { ReactElement } from 'react';
-import { Screen, Skeleton } from '@/components';
+import { useTranslation } from 'react-i18next';
+import { Column, Screen, Segments, SplitView } from '@/components';
+import { space } from '@/constants/theme';
+import { useApi, useApiList } from '@/hooks/useApi';
+import { useLayout } from '@/hooks/useLayout';
+import { OrderPane } from './detail/OrderPane';
+import { BatchBar } from './list/BatchBar';
+import { OrderList } from './list/OrderList';
+import { SearchBar } from './list/SearchBar';
+import { SEGMENTS, useOrderView } from './list/useOrderView';
+import { useSelection } from './list/useSelection';
+import { useOrderWork } from './work/useOrderWork';
 
 export default function OrdersScreen(): ReactElement {
+  const { t } = useTranslation();
+  const { desktop, gutter } = useLayout();
+  const view = useOrderView();
+  const counts = useApi(orderApi.counts, {}).data;
+  const list = useApiList(orderApi.list, { query: view.filter }, { keepPrevious: view.filter.q !== undefined });
+  const selection = useSelection(view.key);
+  const work = useOrderWork(selection.drop);
+  const selectable = view.segment === 'placed' || view.segment === 'processing';
+  const segments = SEGMENTS.map((value) => ({ value, label: t(`orders.status.${value}`), count: counts?.[value] }));
+
+  const orders = (
+    <Column gap="none" grow>
+      <Column gap="xs" style={{ paddingTop: space.md, paddingHorizontal: desktop ? 0 : gutter }}>
+        <SearchBar view={view} />
+        {selectable && <BatchBar view={view} shown={list.isPlaceholderData ? [] : list.items} selection={selection} />}
+      </Column>
+      <OrderList key={view.segment} list={list} view={view} work={work} selection={selectable ? selection : undefined} />
+    </Column>
+  );
+
   return (
-    <Screen title="Orders" level="tab">
-      <Skeleton />
+    <Screen
+      level="tab"
+      icon="receipt-outline"
+      title={t('orders.title')}
+      subtitle={desktop ? t('orders.keys') : t('orders.subtitle')}
+      overlap={<Segments label={t('orders.segments')} options={segments} value={view.segment} onChange={view.showSegment} />}
+      body="fill"
+    >
+      {desktop ? <SplitView list={orders} detail={view.openId ? <OrderPane key={view.openId} id={view.openId} work={work} /> : null} /> : orders}
+      {work.sheets}
     </Screen>
   );
 }

@@ -2,14 +2,17 @@ import type { Screens } from '@/lib/routes';
 
 declare module '@/lib/routes' {
   interface TabParams {
-    Orders: { status?: string; id?: string } | undefined;
+    /** `id` is the order that stands beside the list on a desktop. */
+    Orders: { status?: string; id?: string; from?: string; to?: string; country?: string } | undefined;
   }
   interface StackParams {
     Order: { id: string };
+    OrderLines: { id: string };
   }
 }
 
 export const ordersScreens: Screens = {
   Orders: { path: 'orders', load: () => import('./OrdersScreen') },
   Order: { path: 'orders/:id', load: () => import('./OrderScreen'), under: 'Orders' },
+  OrderLines: { path: 'orders/:id/lines', load: () => import('./OrderLinesScreen'), under: 'Orders' },
 };

@@ -1,0 +1,62 @@
+import type { OrderStanding } from '@seller-console/domain/orders';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Card, Column, Notice, ORDER_TONES, Pill, Row, Text } from '@/components';
+import { OrderReturns } from '@/features/returns';
+import { useFormat } from '@/hooks/useFormat';
+import { Shortages } from '../work/Shortages';
+import type { OrderWork } from '../work/useOrderWork';
+import { BuyerCard, HistoryCard, ItemsCard, PaymentCard, ShippingCard } from './cards';
+import { Steps } from './Steps';
+
+export const lastAmendment = (order: OrderStanding): string | undefined =>
+  order.timeline.filter((entry) => entry.event === 'amended').at(-1)?.note ?? undefined;
+
+export function OrderProgress({ order, title }: { order: OrderStanding; title: string }): ReactElement {
+  const { t } = useTranslation();
+  const format = useFormat();
+  return (
+    <Card>
+      <Row align="flex-start">
+        <Column gap="none" grow>
+          <Text variant="heading" role="heading" aria-level={2} numberOfLines={2}>{title}</Text>
+          <Text variant="caption">{format.dateTime(order.placedAt)}</Text>
+        </Column>
+        <Pill label={t(`orders.status.${order.status}`)} tone={ORDER_TONES[order.status]} />
+      </Row>
+      {order.cancelReason === null ? <Steps order={order} /> : <Text ink="red">{order.cancelReason}</Text>}
+    </Card>
+  );
+}
+
+export function OrderBody({ order, work, twoColumns }: { order: OrderStanding; work: OrderWork; twoColumns?: boolean }): ReactElement {
+  const { t } = useTranslation();
+  const amendment = order.status === 'placed' ? lastAmendment(order) : undefined;
+  const goods = (
+    <>
+      {amendment !== undefined && <Notice icon="create-outline" title={t('orders.accept.changedNotice')} message={amendment} />}
+      {order.shortages.length > 0 && (
+        <Card title={t('orders.shortage.title')} icon="alert-circle-outline" tone="red">
+          <Shortages order={order} shortages={order.shortages} onAdjust={work.adjustStock} />
+        </Card>
+      )}
+      <ItemsCard order={order} />
+      {order.status === 'delivered' && <OrderReturns orderId={order.id} />}
+    </>
+  );
+  const facts = (
+    <>
+      <PaymentCard order={order} />
+      <ShippingCard order={order} onCorrect={() => work.ship(order)} />
+      <BuyerCard order={order} />
+    </>
+  );
+  const history = <HistoryCard order={order} />;
+  if (!twoColumns) return <Column>{goods}{facts}{history}</Column>;
+  return (
+    <Row gap="lg" align="flex-start">
+      <Column style={{ flex: 3 }}>{goods}{history}</Column>
+      <Column style={{ flex: 2 }}>{facts}</Column>
+    </Row>
+  );
+}

@@ -1,0 +1,105 @@
+import { orderBatchApi, type BatchOutcome, type ListedOrder } from '@seller-console/domain/orders';
+import { useMutation } from '@tanstack/react-query';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button, IconButton, LinkRow, Row, Sheet, Text } from '@/components';
+import { useAction } from '@/hooks/useAction';
+import { useFormat } from '@/hooks/useFormat';
+import { api } from '@/services/api';
+import { printPage } from '@/services/documents';
+import { open } from '@/services/navigation';
+import { toast } from '@/services/toast';
+import { pickListPage } from '../printing';
+import { ShipManySheet } from './ShipManySheet';
+import type { OrderView } from './useOrderView';
+import type { Selection } from './useSelection';
+
+interface BatchBarProps {
+  view: OrderView;
+  shown: ListedOrder[];
+  selection: Selection;
+}
+
+function FailuresSheet({ results, onClose }: { results: BatchOutcome[]; onClose(): void }): ReactElement {
+  const { t } = useTranslation();
+  const failures = results.filter((result) => result.refusal);
+  function openOrder(id: string | null): void {
+    onClose();
+    if (id) open('Order', { id });
+  }
+  return (
+    <Sheet
+      visible={failures.length > 0}
+      title={t('orders.selection.failed', { count: failures.length })}
+      subtitle={t('orders.selection.accepted', { count: results.length - failures.length })}
+      onClose={onClose}
+      footer={<Button grow label={t('common.done')} onPress={onClose} />}
+    >
+      {failures.map(({ id, number, refusal }) => (
+        <LinkRow key={id} icon="alert-circle-outline" tone="red" title={number ? t('orders.numbered', { number }) : t('orders.order')} subtitle={refusal?.message} onPress={() => openOrder(id)} />
+      ))}
+    </Sheet>
+  );
+}
+
+/** Selecting many orders, and what can be done with them. It shows in the Placed and Processing segments. */
+export function BatchBar({ view, shown, selection }: BatchBarProps): ReactElement {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const [results, setResults] = useState<BatchOutcome[]>([]);
+  const [shippingMany, setShippingMany] = useState(false);
+  const { status, ...query } = view.filter;
+  const { orders } = selection;
+
+  const printPickList = (orderIds: string[]): Promise<void> =>
+    api(orderBatchApi.pickList, { body: { orderIds } }).then((list) => printPage(pickListPage(list, format))).catch(toast.error);
+
+  const selectInStock = useMutation({
+    mutationFn: async () => {
+      const covered = (await api(orderBatchApi.inStock, { query })).orders;
+      if (covered.length === 0) toast.info(t('orders.selection.noneInStock'));
+      // An order on the screen is selected as the screen shows it, even if the server knows a newer revision.
+      const onScreen = new Map(shown.map((order) => [order.id, order]));
+      selection.replace(covered.map((order) => onScreen.get(order.id) ?? order));
+    },
+    onError: (error) => toast.error(error),
+  });
+
+  const accept = useAction(orderBatchApi.accept, {
+    onSuccess(answer) {
+      const ids = answer.results.flatMap(({ id, refusal }) => (id && !refusal ? id : []));
+      const action = { label: t('orders.print.pickList'), onPress: () => void printPickList(ids) };
+      if (ids.length === answer.results.length) toast.success(t('orders.selection.accepted', { count: ids.length }), { action });
+      setResults(answer.results);
+      selection.replace([]);
+    },
+  });
+
+  const placed = status === 'placed';
+  const count = orders.length;
+  const pickList = { kind: 'outline', icon: 'print-outline', writes: 'anyone', label: t('orders.print.pickList'), onPress: () => printPickList(orders.map((order) => order.id)) } as const;
+  return (
+    <>
+      {count === 0 && shown.length > 0 && (
+        <Row wrap justify="space-between" gap="none">
+          <Button kind="plain" label={t('orders.selection.all')} onPress={() => selection.replace(shown)} />
+          {placed ? (
+            <Button kind="plain" icon="checkmark-done-outline" writes="member" label={t('orders.selection.inStock')} busy={selectInStock.isPending} onPress={() => selectInStock.mutate()} />
+          ) : (
+            <Button kind="plain" icon="clipboard-outline" writes="member" label={t('orders.shipMany.title')} onPress={() => setShippingMany(true)} />
+          )}
+        </Row>
+      )}
+      {count > 0 && (
+        <Row wrap gap="xs">
+          <IconButton icon="close" label={t('orders.selection.clear')} onPress={() => selection.replace([])} />
+          <Text variant="label" grow>{t('orders.selection.count', { count })}</Text>
+          {placed ? <IconButton {...pickList} /> : <Button {...pickList} />}
+          {placed && <Button kind="accent" writes="member" label={t('orders.selection.accept', { count })} busy={accept.isPending} onPress={() => accept.mutate({ body: { orders } })} />}
+        </Row>
+      )}
+      <FailuresSheet results={results} onClose={() => setResults([])} />
+      <ShipManySheet visible={shippingMany} onClose={() => setShippingMany(false)} />
+    </>
+  );
+}

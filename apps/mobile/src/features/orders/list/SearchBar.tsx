@@ -1,0 +1,53 @@
+import { countryName, today } from '@seller-console/domain';
+import { orderApi } from '@seller-console/domain/orders';
+import { useMutation } from '@tanstack/react-query';
+import { useRef, useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { TextInput } from 'react-native';
+import { Button, Column, IconButton, Row, SearchField, Text } from '@/components';
+import { useFormat } from '@/hooks/useFormat';
+import { api } from '@/services/api';
+import { saveCsv } from '@/services/documents';
+import { useSeller } from '@/services/session-store';
+import { toast } from '@/services/toast';
+import { useShortcuts } from '../useShortcuts';
+import { FilterSheet } from './FilterSheet';
+import { NO_NARROWING, type OrderView } from './useOrderView';
+
+export function SearchBar({ view }: { view: OrderView }): ReactElement {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const { timeZone } = useSeller();
+  const field = useRef<TextInput>(null);
+  const [filtering, setFiltering] = useState(false);
+  useShortcuts({ '/': () => field.current?.focus() });
+
+  const exporting = useMutation({
+    mutationFn: async () => saveCsv(`orders-${view.segment}-${today(timeZone)}.csv`, (await api(orderApi.export, { query: view.filter })) as string),
+    onError: (error) => toast.error(error),
+  });
+
+  const { from, to, country } = view.filter;
+  const applied = [
+    from && t('orders.filter.since', { date: format.date(from) }),
+    to && t('orders.filter.until', { date: format.date(to) }),
+    country && countryName(country),
+  ].filter(Boolean);
+
+  return (
+    <Column gap="none">
+      <Row>
+        <SearchField grow ref={field} label={t('orders.search')} value={view.search} onChange={view.setSearch} />
+        <IconButton kind="outline" icon="options-outline" label={t('orders.filter.title')} badge={applied.length} onPress={() => setFiltering(true)} />
+        <IconButton kind="outline" icon="download-outline" writes="anyone" label={t('orders.export')} disabled={exporting.isPending} onPress={() => exporting.mutate()} />
+      </Row>
+      {applied.length > 0 && (
+        <Row>
+          <Text variant="caption" ink="body" grow>{applied.join(' · ')}</Text>
+          <Button kind="plain" label={t('orders.filter.clear')} onPress={() => view.narrow(NO_NARROWING)} />
+        </Row>
+      )}
+      {filtering && <FilterSheet current={view.filter} onApply={view.narrow} onClose={() => setFiltering(false)} />}
+    </Column>
+  );
+}

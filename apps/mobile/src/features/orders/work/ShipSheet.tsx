@@ -1,0 +1,62 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { orderApi, shipment, type Order } from '@seller-console/domain/orders';
+import type { ReactElement } from 'react';
+import { useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { Button, Chips, Column, Sheet, TextField } from '@/components';
+import { Bound, showRefusal } from '@/components/fields/Bound';
+import { useAction } from '@/hooks/useAction';
+import { toast } from '@/services/toast';
+import { LabelScanner } from './LabelScanner';
+
+export interface OrderSheetProps {
+  order: Order;
+  visible: boolean;
+  onClose(): void;
+}
+
+const CARRIERS = ['DHL', 'UPS', 'FedEx', 'DPD'].map((name) => ({ value: name, label: name }));
+
+/** Ships an order, or corrects the tracking of one that has shipped. */
+export function ShipSheet({ order, visible, onClose }: OrderSheetProps): ReactElement {
+  const { t } = useTranslation();
+  const { number } = order;
+  const correcting = order.trackingNo !== null;
+  const form = useForm({
+    resolver: zodResolver(shipment),
+    defaultValues: { trackingNo: order.trackingNo ?? '', carrier: order.carrier ?? '' },
+  });
+  const ship = useAction(correcting ? orderApi.correctTracking : orderApi.ship, {
+    onError: (error) => showRefusal(form, error),
+    onSuccess() {
+      toast.success(correcting ? t('orders.ship.corrected') : t('orders.ship.done', { number }));
+      onClose();
+    },
+  });
+  const submit = form.handleSubmit((body) => ship.isPending || ship.mutate({ params: { id: order.id }, body }));
+
+  return (
+    <Sheet
+      visible={visible}
+      title={correcting ? t('orders.ship.correctTitle') : t('orders.ship.named', { number })}
+      subtitle={order.buyerCompany}
+      onClose={onClose}
+      footer={<Button grow writes="member" label={correcting ? t('common.save') : t('orders.ship.action')} busy={ship.isPending} onPress={submit} />}
+    >
+      <Bound control={form.control} name="trackingNo">
+        {(field) => (
+          <TextField {...field} label={t('orders.ship.trackingNo')} autoFocus autoCapitalize="characters" autoCorrect={false} onSubmitEditing={() => void submit()} />
+        )}
+      </Bound>
+      <LabelScanner onScan={(code) => form.setValue('trackingNo', code, { shouldValidate: true })} />
+      <Bound control={form.control} name="carrier">
+        {(field) => (
+          <Column gap="xs">
+            <TextField {...field} value={field.value ?? ''} label={t('orders.ship.carrierOptional')} onSubmitEditing={() => void submit()} />
+            <Chips wrap label={t('orders.ship.carriers')} options={CARRIERS} value={field.value ?? ''} onChange={field.onChange} />
+          </Column>
+        )}
+      </Bound>
+    </Sheet>
+  );
+}
