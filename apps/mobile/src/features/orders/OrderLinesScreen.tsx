@@ -31,7 +31,11 @@ export default function OrderLinesScreen(): ReactElement {
       <List
         tabIndex={0}
         source={{ ...query, items }}
-        row={(line) => <Card style={{ padding: space.md }}><LineRow line={line} /></Card>}
+        row={(line) => (
+          <Card style={{ padding: space.md }}>
+            <LineRow line={line} />
+          </Card>
+        )}
         empty={<EmptyState icon="search-outline" title={t('common.noMatches')} />}
       />
     </Screen>

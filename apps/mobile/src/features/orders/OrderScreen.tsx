@@ -29,7 +29,9 @@ export default function OrderScreen(): ReactElement {
       footer={order && <OrderActions key={id} order={order} work={work} />}
     >
       {!pinned && progress}
-      <Loaded query={query}>{(loaded) => <OrderBody order={loaded} work={work} twoColumns={desktop} />}</Loaded>
+      <Loaded query={query}>
+        {(loaded) => <OrderBody order={loaded} work={work} twoColumns={desktop} />}
+      </Loaded>
       {work.sheets}
     </Screen>
   );

@@ -18,19 +18,40 @@ export default function OrdersScreen(): ReactElement {
   const { desktop, gutter } = useLayout();
   const view = useOrderView();
   const counts = useApi(orderApi.counts, {}).data;
-  const list = useApiList(orderApi.list, { query: view.filter }, { keepPrevious: view.filter.q !== undefined });
+  const list = useApiList(
+    orderApi.list,
+    { query: view.filter },
+    { keepPrevious: view.filter.q !== undefined },
+  );
   const selection = useSelection(view.key);
   const work = useOrderWork(selection.drop);
   const selectable = view.segment === 'placed' || view.segment === 'processing';
-  const segments = SEGMENTS.map((value) => ({ value, label: t(`orders.status.${value}`), count: counts?.[value] }));
+  const segments = SEGMENTS.map((value) => ({
+    value,
+    label: t(`orders.status.${value}`),
+    count: counts?.[value],
+  }));
 
   const orders = (
     <Column gap="none" grow>
       <Column gap="xs" style={{ paddingTop: space.md, paddingHorizontal: desktop ? 0 : gutter }}>
         <SearchBar view={view} />
-        {selectable && <BatchBar view={view} shown={list.isPlaceholderData ? [] : list.items} selection={selection} />}
+        {selectable && (
+          <BatchBar
+            view={view}
+            shown={list.isPlaceholderData ? [] : list.items}
+            hasMore={list.hasNextPage}
+            selection={selection}
+          />
+        )}
       </Column>
-      <OrderList key={view.segment} list={list} view={view} work={work} selection={selectable ? selection : undefined} />
+      <OrderList
+        key={view.segment}
+        list={list}
+        view={view}
+        work={work}
+        selection={selectable ? selection : undefined}
+      />
     </Column>
   );
 
@@ -40,10 +61,24 @@ export default function OrdersScreen(): ReactElement {
       icon="receipt-outline"
       title={t('orders.title')}
       subtitle={desktop ? t('orders.keys') : t('orders.subtitle')}
-      overlap={<Segments label={t('orders.segments')} options={segments} value={view.segment} onChange={view.showSegment} />}
+      overlap={
+        <Segments
+          label={t('orders.segments')}
+          options={segments}
+          value={view.segment}
+          onChange={view.showSegment}
+        />
+      }
       body="fill"
     >
-      {desktop ? <SplitView list={orders} detail={view.openId ? <OrderPane key={view.openId} id={view.openId} work={work} /> : null} /> : orders}
+      {desktop ? (
+        <SplitView
+          list={orders}
+          detail={view.openId ? <OrderPane key={view.openId} id={view.openId} work={work} /> : null}
+        />
+      ) : (
+        orders
+      )}
       {work.sheets}
     </Screen>
   );

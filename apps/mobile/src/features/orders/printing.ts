@@ -5,12 +5,30 @@ import type { Formats } from '@/lib/formats';
 import { html, printablePage, type Html } from '@/lib/html';
 
 function goodsTable(goods: { sku: string; name: string; qty: number }[], format: Formats): Html {
-  const rows = goods.map(({ sku, name, qty }) => html`<tr><td>☐</td><td>${sku}</td><td>${name}</td><td class="number">${format.number(qty)}</td></tr>`);
+  const rows = goods.map(
+    ({ sku, name, qty }) =>
+      html`<tr>
+        <td>☐</td>
+        <td>${sku}</td>
+        <td>${name}</td>
+        <td class="number">${format.number(qty)}</td>
+      </tr>`,
+  );
   return html`<table>
-    <thead><tr><td></td><th>${t('orders.print.sku')}</th><th>${t('orders.print.product')}</th><th class="number">${t('orders.print.qty')}</th></tr></thead>
+    <thead>
+      <tr>
+        <td></td>
+        <th>${t('orders.print.sku')}</th>
+        <th>${t('orders.print.product')}</th>
+        <th class="number">${t('orders.print.qty')}</th>
+      </tr>
+    </thead>
     <tbody>
       ${rows}
-      <tr><th colspan="3">${t('orders.print.total')}</th><th class="number">${format.number(sum(goods.map((item) => item.qty)))}</th></tr>
+      <tr>
+        <th colspan="3">${t('orders.print.total')}</th>
+        <th class="number">${format.number(sum(goods.map((item) => item.qty)))}</th>
+      </tr>
     </tbody>
   </table>`;
 }

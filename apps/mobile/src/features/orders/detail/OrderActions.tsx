@@ -24,7 +24,11 @@ export function OrderActions({ order, work }: { order: OrderStanding; work: Orde
 
   /** A change can arrive an instant before the tap, so one made since the order was opened is put as a question. */
   async function acceptSeen(): Promise<void> {
-    const question = { title: t('orders.accept.changedTitle'), message: lastAmendment(order) ?? '', confirmLabel: t('orders.accept.acceptChanged') };
+    const question = {
+      title: t('orders.accept.changedTitle'),
+      message: lastAmendment(order) ?? '',
+      confirmLabel: t('orders.accept.acceptChanged'),
+    };
     if (order.revision === openedRevision || (await confirm(question))) await work.accept(order);
   }
 
@@ -34,12 +38,26 @@ export function OrderActions({ order, work }: { order: OrderStanding; work: Orde
   const print = () => printPage(packingSlip(order, businessName, format)).catch(toast.error);
   useShortcuts({ p: print, ...(canWrite && { a: accept, s: ship, c: cancel }) });
 
-  const slip = { kind: 'outline', icon: 'print-outline', label: t('orders.print.slip'), onPress: print } as const;
+  const slip = {
+    kind: 'outline',
+    icon: 'print-outline',
+    label: t('orders.print.slip'),
+    onPress: print,
+  } as const;
   return (
     <>
       {wide || !cancel ? <Button grow={!wide} {...slip} /> : <IconButton {...slip} />}
       {cancel && <Button kind="danger" writes="member" label={t('orders.cancel.action')} onPress={cancel} />}
-      {accept && <Button grow={!wide} writes="member" icon="checkmark" label={t('orders.accept.action')} busy={work.isAccepting(order)} onPress={accept} />}
+      {accept && (
+        <Button
+          grow={!wide}
+          writes="member"
+          icon="checkmark"
+          label={t('orders.accept.action')}
+          busy={work.isAccepting(order)}
+          onPress={accept}
+        />
+      )}
       {ship && <Button grow={!wide} writes="member" label={t('orders.ship.action')} onPress={ship} />}
     </>
   );

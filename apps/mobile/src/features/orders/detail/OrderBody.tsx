@@ -19,7 +19,9 @@ export function OrderProgress({ order, title }: { order: OrderStanding; title: s
     <Card>
       <Row align="flex-start">
         <Column gap="none" grow>
-          <Text variant="heading" role="heading" aria-level={2} numberOfLines={2}>{title}</Text>
+          <Text variant="heading" role="heading" aria-level={2} numberOfLines={2}>
+            {title}
+          </Text>
           <Text variant="caption">{format.dateTime(order.placedAt)}</Text>
         </Column>
         <Pill label={t(`orders.status.${order.status}`)} tone={ORDER_TONES[order.status]} />
@@ -29,12 +31,22 @@ export function OrderProgress({ order, title }: { order: OrderStanding; title: s
   );
 }
 
-export function OrderBody({ order, work, twoColumns }: { order: OrderStanding; work: OrderWork; twoColumns?: boolean }): ReactElement {
+export function OrderBody({
+  order,
+  work,
+  twoColumns,
+}: {
+  order: OrderStanding;
+  work: OrderWork;
+  twoColumns?: boolean;
+}): ReactElement {
   const { t } = useTranslation();
   const amendment = order.status === 'placed' ? lastAmendment(order) : undefined;
   const goods = (
     <>
-      {amendment !== undefined && <Notice icon="create-outline" title={t('orders.accept.changedNotice')} message={amendment} />}
+      {amendment !== undefined && (
+        <Notice icon="create-outline" title={t('orders.accept.changedNotice')} message={amendment} />
+      )}
       {order.shortages.length > 0 && (
         <Card title={t('orders.shortage.title')} icon="alert-circle-outline" tone="red">
           <Shortages order={order} shortages={order.shortages} onAdjust={work.adjustStock} />
@@ -52,10 +64,20 @@ export function OrderBody({ order, work, twoColumns }: { order: OrderStanding; w
     </>
   );
   const history = <HistoryCard order={order} />;
-  if (!twoColumns) return <Column>{goods}{facts}{history}</Column>;
+  if (!twoColumns)
+    return (
+      <Column>
+        {goods}
+        {facts}
+        {history}
+      </Column>
+    );
   return (
     <Row gap="lg" align="flex-start">
-      <Column style={{ flex: 3 }}>{goods}{history}</Column>
+      <Column style={{ flex: 3 }}>
+        {goods}
+        {history}
+      </Column>
       <Column style={{ flex: 2 }}>{facts}</Column>
     </Row>
   );

@@ -50,7 +50,15 @@ export function Steps({ order }: { order: OrderDetail }): ReactElement {
 const useStyles = themedStyles((theme) => ({
   track: { alignSelf: 'stretch' },
   line: { flex: 1, height: 2, backgroundColor: theme.border },
-  dot: { width: 34, height: 34, borderRadius: radius.pill, borderWidth: 1.5, borderColor: theme.border, alignItems: 'center', justifyContent: 'center' },
+  dot: {
+    width: 34,
+    height: 34,
+    borderRadius: radius.pill,
+    borderWidth: 1.5,
+    borderColor: theme.border,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
   done: { backgroundColor: theme.primary, borderColor: theme.primary },
   present: { backgroundColor: theme.accent, borderColor: theme.accent },
   unseen: { opacity: 0 },

@@ -22,10 +22,21 @@ export function ItemsCard({ order }: Props): ReactElement {
   const counted = useCounted();
   const size = `${counted('lines', order.lineCount)} · ${counted('units', order.units)}`;
   return (
-    <Card title={t('orders.detail.items')} icon="cube-outline" tone="purple" action={<Text variant="caption">{size}</Text>}>
-      {order.lines.slice(0, LINES_SHOWN).map((line) => <LineRow key={line.id} line={line} />)}
+    <Card
+      title={t('orders.detail.items')}
+      icon="cube-outline"
+      tone="purple"
+      action={<Text variant="caption">{size}</Text>}
+    >
+      {order.lines.slice(0, LINES_SHOWN).map((line) => (
+        <LineRow key={line.id} line={line} />
+      ))}
       {order.lineCount > LINES_SHOWN && (
-        <Button kind="outline" label={t('orders.detail.allLines', { shown: format.number(order.lineCount) })} onPress={() => open('OrderLines', { id: order.id })} />
+        <Button
+          kind="outline"
+          label={t('orders.detail.allLines', { shown: format.number(order.lineCount) })}
+          onPress={() => open('OrderLines', { id: order.id })}
+        />
       )}
     </Card>
   );
@@ -46,13 +57,22 @@ export function PaymentCard({ order }: Props): ReactElement {
         ) : (
           <Fact label={t('orders.detail.fee')} value={less(order.feeAmount)} />
         )}
-        {!isZero(order.refundedAmount) && <Fact label={t('orders.detail.refunds')} value={less(order.refundedAmount)} />}
+        {!isZero(order.refundedAmount) && (
+          <Fact label={t('orders.detail.refunds')} value={less(order.refundedAmount)} />
+        )}
         <Divider />
         <Fact total label={t('orders.detail.due')} value={format.money(order.payoutAmount)} />
       </Column>
-      {payout && <LinkRow title={t(`orders.detail.payout.${payout.status}`, { date: format.date(payout.scheduledFor) })} onPress={() => open('Payout', { id: payout.id })} />}
+      {payout && (
+        <LinkRow
+          title={t(`orders.detail.payout.${payout.status}`, { date: format.date(payout.scheduledFor) })}
+          onPress={() => open('Payout', { id: payout.id })}
+        />
+      )}
       {!payout && status !== 'cancelled' && (
-        <Text variant="caption">{t(status === 'delivered' ? 'orders.detail.payableNow' : 'orders.detail.payableLater')}</Text>
+        <Text variant="caption">
+          {t(status === 'delivered' ? 'orders.detail.payableNow' : 'orders.detail.payableLater')}
+        </Text>
       )}
     </Card>
   );
@@ -63,7 +83,9 @@ export function BuyerCard({ order }: Props): ReactElement {
   return (
     <Card title={t('orders.detail.buyer')} icon="business-outline" tone="blue">
       <Column gap="xxs">
-        <Text variant="strong" selectable>{order.buyerCompany}</Text>
+        <Text variant="strong" selectable>
+          {order.buyerCompany}
+        </Text>
         <Text selectable>{[order.address, countryName(order.buyerCountry)].filter(Boolean).join('\n')}</Text>
         {order.address === null && <Text variant="caption">{t('orders.detail.noAddress')}</Text>}
       </Column>
@@ -76,7 +98,15 @@ export function BuyerCard({ order }: Props): ReactElement {
 export function ShippingCard({ order, onCorrect }: Props & { onCorrect(): void }): ReactElement | null {
   const { t } = useTranslation();
   if (order.trackingNo === null) return null;
-  const correct = <Button kind="plain" writes="member" label={t('orders.ship.correct')} aria-label={t('orders.ship.correctTitle')} onPress={onCorrect} />;
+  const correct = (
+    <Button
+      kind="plain"
+      writes="member"
+      label={t('orders.ship.correct')}
+      aria-label={t('orders.ship.correctTitle')}
+      onPress={onCorrect}
+    />
+  );
   return (
     <Card title={t('orders.detail.shipping')} icon="airplane-outline" tone="purple" action={correct}>
       <Fact label={t('orders.ship.trackingNo')} value={order.trackingNo} />
@@ -92,7 +122,10 @@ export function HistoryCard({ order }: Props): ReactElement {
     <Card title={t('orders.detail.history')} icon="time-outline" tone="orange">
       {order.timeline.map(({ event, actor, note, at }, index) => (
         <Row key={index} align="flex-start">
-          <Icon name={event === 'cancelled' ? 'close-circle' : 'checkmark-circle'} ink={event === 'cancelled' ? 'red' : 'navy'} />
+          <Icon
+            name={event === 'cancelled' ? 'close-circle' : 'checkmark-circle'}
+            ink={event === 'cancelled' ? 'red' : 'navy'}
+          />
           <Column gap="none" grow>
             <Text variant="strong">{t(`orders.events.${event}`)}</Text>
             {note !== null && <Text selectable>{note}</Text>}

@@ -17,6 +17,8 @@ import type { Selection } from './useSelection';
 interface BatchBarProps {
   view: OrderView;
   shown: ListedOrder[];
+  /** More orders match than have been loaded. */
+  hasMore: boolean;
   selection: Selection;
 }
 
@@ -36,14 +38,21 @@ function FailuresSheet({ results, onClose }: { results: BatchOutcome[]; onClose(
       footer={<Button grow label={t('common.done')} onPress={onClose} />}
     >
       {failures.map(({ id, number, refusal }) => (
-        <LinkRow key={id} icon="alert-circle-outline" tone="red" title={number ? t('orders.numbered', { number }) : t('orders.order')} subtitle={refusal?.message} onPress={() => openOrder(id)} />
+        <LinkRow
+          key={id}
+          icon="alert-circle-outline"
+          tone="red"
+          title={number ? t('orders.numbered', { number }) : t('orders.order')}
+          subtitle={refusal?.message}
+          onPress={() => openOrder(id)}
+        />
       ))}
     </Sheet>
   );
 }
 
 /** Selecting many orders, and what can be done with them. It shows in the Placed and Processing segments. */
-export function BatchBar({ view, shown, selection }: BatchBarProps): ReactElement {
+export function BatchBar({ view, shown, hasMore, selection }: BatchBarProps): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
   const [results, setResults] = useState<BatchOutcome[]>([]);
@@ -52,7 +61,9 @@ export function BatchBar({ view, shown, selection }: BatchBarProps): ReactElemen
   const { orders } = selection;
 
   const printPickList = (orderIds: string[]): Promise<void> =>
-    api(orderBatchApi.pickList, { body: { orderIds } }).then((list) => printPage(pickListPage(list, format))).catch(toast.error);
+    api(orderBatchApi.pickList, { body: { orderIds } })
+      .then((list) => printPage(pickListPage(list, format)))
+      .catch(toast.error);
 
   const selectInStock = useMutation({
     mutationFn: async () => {
@@ -69,7 +80,8 @@ export function BatchBar({ view, shown, selection }: BatchBarProps): ReactElemen
     onSuccess(answer) {
       const ids = answer.results.flatMap(({ id, refusal }) => (id && !refusal ? id : []));
       const action = { label: t('orders.print.pickList'), onPress: () => void printPickList(ids) };
-      if (ids.length === answer.results.length) toast.success(t('orders.selection.accepted', { count: ids.length }), { action });
+      if (ids.length === answer.results.length)
+        toast.success(t('orders.selection.accepted', { count: ids.length }), { action });
       setResults(answer.results);
       selection.replace([]);
     },
@@ -77,25 +89,62 @@ export function BatchBar({ view, shown, selection }: BatchBarProps): ReactElemen
 
   const placed = status === 'placed';
   const count = orders.length;
-  const pickList = { kind: 'outline', icon: 'print-outline', writes: 'anyone', label: t('orders.print.pickList'), onPress: () => printPickList(orders.map((order) => order.id)) } as const;
+  const pickList = {
+    kind: 'outline',
+    icon: 'print-outline',
+    writes: 'anyone',
+    label: t('orders.print.pickList'),
+    onPress: () => printPickList(orders.map((order) => order.id)),
+  } as const;
   return (
     <>
       {count === 0 && shown.length > 0 && (
         <Row wrap justify="space-between" gap="none">
-          <Button kind="plain" label={t('orders.selection.all')} onPress={() => selection.replace(shown)} />
+          <Button
+            kind="plain"
+            label={hasMore ? t('orders.selection.first', { count: shown.length }) : t('orders.selection.all')}
+            onPress={() => selection.replace(shown)}
+          />
           {placed ? (
-            <Button kind="plain" icon="checkmark-done-outline" writes="member" label={t('orders.selection.inStock')} busy={selectInStock.isPending} onPress={() => selectInStock.mutate()} />
+            <Button
+              kind="plain"
+              icon="checkmark-done-outline"
+              writes="member"
+              label={t('orders.selection.inStock')}
+              busy={selectInStock.isPending}
+              onPress={() => selectInStock.mutate()}
+            />
           ) : (
-            <Button kind="plain" icon="clipboard-outline" writes="member" label={t('orders.shipMany.title')} onPress={() => setShippingMany(true)} />
+            <Button
+              kind="plain"
+              icon="clipboard-outline"
+              writes="member"
+              label={t('orders.shipMany.title')}
+              onPress={() => setShippingMany(true)}
+            />
           )}
         </Row>
       )}
       {count > 0 && (
         <Row wrap gap="xs">
-          <IconButton icon="close" label={t('orders.selection.clear')} onPress={() => selection.replace([])} />
-          <Text variant="label" grow>{t('orders.selection.count', { count })}</Text>
+          <IconButton
+            icon="close"
+            label={t('orders.selection.clear')}
+            onPress={() => selection.replace([])}
+          />
+          <Text variant="label" grow>
+            {t('orders.selection.count', { count })}
+          </Text>
           {placed ? <IconButton {...pickList} /> : <Button {...pickList} />}
-          {placed && <Button kind="accent" writes="member" label={t('orders.selection.accept', { count })} busy={accept.isPending} onPress={() => accept.mutate({ body: { orders } })} />}
+          {placed && (
+            <Button
+              kind="accent"
+              writes="member"
+              label={t('orders.selection.accept', { count })}
+              busy={accept.isPending}
+              onPress={() => accept.mutate({ body: { orders } })}
+            />
+          )}
         </Row>
       )}
       <FailuresSheet results={results} onClose={() => setResults([])} />

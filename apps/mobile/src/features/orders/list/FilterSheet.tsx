@@ -5,7 +5,9 @@ import { useTranslation } from 'react-i18next';
 import { Button, DateField, SelectField, Sheet } from '@/components';
 import { NO_NARROWING, type Narrowing } from './useOrderView';
 
-const COUNTRIES = COUNTRY_CODES.map((code) => ({ value: code, label: countryName(code) })).sort((a, b) => a.label.localeCompare(b.label));
+const COUNTRIES = COUNTRY_CODES.map((code) => ({ value: code, label: countryName(code) })).sort((a, b) =>
+  a.label.localeCompare(b.label),
+);
 
 interface FilterSheetProps {
   current: Narrowing;
@@ -20,7 +22,8 @@ export function FilterSheet({ current, onApply, onClose }: FilterSheetProps): Re
   const [country, setCountry] = useState(current.country ?? '');
   const [tried, setTried] = useState(false);
 
-  const faultIn = (day: string) => orderFilter.shape.from.safeParse(day || undefined).error?.issues[0]?.message;
+  const faultIn = (day: string) =>
+    orderFilter.shape.from.safeParse(day || undefined).error?.issues[0]?.message;
   const fromFault = faultIn(from);
   const toFault = faultIn(to) ?? (to && to < from ? t('orders.filter.backwards') : undefined);
 
@@ -45,9 +48,24 @@ export function FilterSheet({ current, onApply, onClose }: FilterSheetProps): Re
         </>
       }
     >
-      <DateField label={t('orders.filter.from')} value={from} onChange={setFrom} error={tried ? fromFault : undefined} />
-      <DateField label={t('orders.filter.to')} value={to} onChange={setTo} error={tried ? toFault : undefined} />
-      <SelectField label={t('orders.filter.country')} options={[{ value: '', label: t('orders.filter.anyCountry') }, ...COUNTRIES]} value={country} onChange={setCountry} />
+      <DateField
+        label={t('orders.filter.from')}
+        value={from}
+        onChange={setFrom}
+        error={tried ? fromFault : undefined}
+      />
+      <DateField
+        label={t('orders.filter.to')}
+        value={to}
+        onChange={setTo}
+        error={tried ? toFault : undefined}
+      />
+      <SelectField
+        label={t('orders.filter.country')}
+        options={[{ value: '', label: t('orders.filter.anyCountry') }, ...COUNTRIES]}
+        value={country}
+        onChange={setCountry}
+      />
     </Sheet>
   );
 }

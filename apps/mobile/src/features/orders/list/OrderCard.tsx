@@ -3,9 +3,20 @@ import type { ListedOrder } from '@seller-console/domain/orders';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { Button, Card, Checkbox, Column, Divider, ORDER_TONES, Pill, Row, Tappable, Text } from '@/components';
+import {
+  Button,
+  Card,
+  Checkbox,
+  Column,
+  Divider,
+  ORDER_TONES,
+  Pill,
+  Row,
+  Tappable,
+  Text,
+} from '@/components';
 import { space } from '@/constants/theme';
-import { Thumbnail } from '@/features/media';
+import { MediaImage } from '@/features/media';
 import { useFormat } from '@/hooks/useFormat';
 import { useCounted } from '../useCounted';
 import type { OrderWork } from '../work/useOrderWork';
@@ -25,10 +36,25 @@ function NextStep({ order, work, onOpen }: OrderCardProps): ReactElement {
   const { t } = useTranslation();
   const { number } = order;
   if (order.status === 'processing') {
-    return <Button kind="outline" writes="member" label={t('orders.ship.short')} aria-label={t('orders.ship.named', { number })} onPress={() => work.ship(order)} />;
+    return (
+      <Button
+        kind="outline"
+        writes="member"
+        label={t('orders.ship.short')}
+        aria-label={t('orders.ship.named', { number })}
+        onPress={() => work.ship(order)}
+      />
+    );
   }
   if (order.revision > 1) {
-    return <Button kind="outline" label={t('orders.review')} aria-label={t('orders.reviewOrder', { number })} onPress={onOpen} />;
+    return (
+      <Button
+        kind="outline"
+        label={t('orders.review')}
+        aria-label={t('orders.reviewOrder', { number })}
+        onPress={onOpen}
+      />
+    );
   }
   return (
     <Button
@@ -49,16 +75,19 @@ export function OrderCard(props: OrderCardProps): ReactElement {
   const counted = useCounted();
   const { number, status, firstItemName: name } = order;
   const placed = status === 'placed';
-  const goods = order.lineCount > 1 ? t('orders.andMore', { name, shown: format.number(order.lineCount - 1) }) : name;
+  const goods =
+    order.lineCount > 1 ? t('orders.andMore', { name, shown: format.number(order.lineCount - 1) }) : name;
 
   return (
     <Card selected={isOpen} style={styles.card}>
       <Tappable onPress={onOpen} style={styles.summary}>
-        <Thumbnail imageId={order.firstItemImageId} size={56} />
+        <MediaImage id={order.firstItemImageId} size={56} />
         <Column gap="none" grow>
           <Row justify="space-between" wrap style={styles.tight}>
             <Text variant="heading">{t('orders.number', { number })}</Text>
-            <Text variant="heading" ink="navy">{format.money(order.subtotal)}</Text>
+            <Text variant="heading" ink="navy">
+              {format.money(order.subtotal)}
+            </Text>
           </Row>
           <Text numberOfLines={1}>{`${order.buyerCompany} · ${countryName(order.buyerCountry)}`}</Text>
           <Text variant="caption" numberOfLines={1}>{`${counted('units', order.units)} · ${goods}`}</Text>
@@ -66,11 +95,23 @@ export function OrderCard(props: OrderCardProps): ReactElement {
       </Tappable>
       <Divider />
       <Row gap="xs" style={[styles.foot, selection && styles.footWithBox]}>
-        {selection && <Checkbox label={t('orders.select', { number })} value={selection.has(order.id)} onChange={() => selection.toggle(order)} />}
+        {selection && (
+          <Checkbox
+            label={t('orders.select', { number })}
+            value={selection.has(order.id)}
+            onChange={() => selection.toggle(order)}
+          />
+        )}
         <Row wrap grow gap="xs">
           {!selection && <Pill label={t(`orders.status.${status}`)} tone={ORDER_TONES[status]} />}
-          <Text variant="caption">{placed ? t('orders.waiting', { time: format.since(order.placedAt) }) : format.dateTime(order.placedAt)}</Text>
-          {order.shortProducts > 0 && <Pill label={t('orders.short')} tone="red" icon="alert-circle-outline" />}
+          <Text variant="caption">
+            {placed
+              ? t('orders.waiting', { time: format.since(order.placedAt) })
+              : format.dateTime(order.placedAt)}
+          </Text>
+          {order.shortProducts > 0 && (
+            <Pill label={t('orders.short')} tone="red" icon="alert-circle-outline" />
+          )}
           {placed && order.revision > 1 && <Pill label={t('orders.changed')} tone="amber" />}
         </Row>
         {(placed || status === 'processing') && <NextStep {...props} />}
@@ -81,7 +122,13 @@ export function OrderCard(props: OrderCardProps): ReactElement {
 
 const styles = StyleSheet.create({
   card: { padding: 0, gap: 0 },
-  summary: { flexDirection: 'row', alignItems: 'center', gap: space.md, paddingHorizontal: space.md, paddingVertical: space.sm },
+  summary: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.md,
+    paddingHorizontal: space.md,
+    paddingVertical: space.sm,
+  },
   tight: { rowGap: 0 },
   foot: { paddingVertical: 6, paddingLeft: space.md, paddingRight: space.sm },
   footWithBox: { paddingLeft: space.xs },

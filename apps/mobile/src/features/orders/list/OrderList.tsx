@@ -30,7 +30,10 @@ function NoOrders({ view }: { view: OrderView }): ReactElement {
       tone="orange"
       title={t(`orders.empty.${kind}.title`)}
       hint={t(`orders.empty.${kind}.hint`)}
-      action={filtered && status && <Button label={t('orders.empty.searchAll')} onPress={() => view.showSegment('all')} />}
+      action={
+        filtered &&
+        status && <Button label={t('orders.empty.searchAll')} onPress={() => view.showSegment('all')} />
+      }
     />
   );
 }

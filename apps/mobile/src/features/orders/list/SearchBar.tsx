@@ -23,7 +23,11 @@ export function SearchBar({ view }: { view: OrderView }): ReactElement {
   useShortcuts({ '/': () => field.current?.focus() });
 
   const exporting = useMutation({
-    mutationFn: async () => saveCsv(`orders-${view.segment}-${today(timeZone)}.csv`, (await api(orderApi.export, { query: view.filter })) as string),
+    mutationFn: async () =>
+      saveCsv(
+        `orders-${view.segment}-${today(timeZone)}.csv`,
+        (await api(orderApi.export, { query: view.filter })) as string,
+      ),
     onError: (error) => toast.error(error),
   });
 
@@ -37,17 +41,40 @@ export function SearchBar({ view }: { view: OrderView }): ReactElement {
   return (
     <Column gap="none">
       <Row>
-        <SearchField grow ref={field} label={t('orders.search')} value={view.search} onChange={view.setSearch} />
-        <IconButton kind="outline" icon="options-outline" label={t('orders.filter.title')} badge={applied.length} onPress={() => setFiltering(true)} />
-        <IconButton kind="outline" icon="download-outline" writes="anyone" label={t('orders.export')} disabled={exporting.isPending} onPress={() => exporting.mutate()} />
+        <SearchField
+          grow
+          ref={field}
+          label={t('orders.search')}
+          value={view.search}
+          onChange={view.setSearch}
+        />
+        <IconButton
+          kind="outline"
+          icon="options-outline"
+          label={t('orders.filter.title')}
+          badge={applied.length}
+          onPress={() => setFiltering(true)}
+        />
+        <IconButton
+          kind="outline"
+          icon="download-outline"
+          writes="anyone"
+          label={t('orders.export')}
+          disabled={exporting.isPending}
+          onPress={() => exporting.mutate()}
+        />
       </Row>
       {applied.length > 0 && (
         <Row>
-          <Text variant="caption" ink="body" grow>{applied.join(' · ')}</Text>
+          <Text variant="caption" ink="body" grow>
+            {applied.join(' · ')}
+          </Text>
           <Button kind="plain" label={t('orders.filter.clear')} onPress={() => view.narrow(NO_NARROWING)} />
         </Row>
       )}
-      {filtering && <FilterSheet current={view.filter} onApply={view.narrow} onClose={() => setFiltering(false)} />}
+      {filtering && (
+        <FilterSheet current={view.filter} onApply={view.narrow} onClose={() => setFiltering(false)} />
+      )}
     </Column>
   );
 }

@@ -15,20 +15,30 @@ export function ShipManySheet({ visible, onClose }: { visible: boolean; onClose(
   const ship = useAction(orderBatchApi.ship);
 
   function submit(): void {
-    const body = { shipments: shipments.map(({ order, trackingNo, carrier: own }) => ({ order, trackingNo, carrier: own ?? carrier })) };
-    ship.mutate({ body }, {
-      onSuccess({ results }) {
-        const refused = shipments.filter((_shipment, index) => results[index]?.refusal);
-        const count = shipments.length - refused.length;
-        if (count > 0) toast.success(t('orders.shipMany.done', { count }));
-        setPasted(refused.map((shipment) => shipment.line).join('\n'));
-        setFailures(results.flatMap(({ refusal }) => refusal?.message ?? []));
-        if (refused.length === 0) onClose();
+    const body = {
+      shipments: shipments.map(({ order, trackingNo, carrier: own }) => ({
+        order,
+        trackingNo,
+        carrier: own ?? carrier,
+      })),
+    };
+    ship.mutate(
+      { body },
+      {
+        onSuccess({ results }) {
+          const refused = shipments.filter((_shipment, index) => results[index]?.refusal);
+          const count = shipments.length - refused.length;
+          if (count > 0) toast.success(t('orders.shipMany.done', { count }));
+          setPasted(refused.map((shipment) => shipment.line).join('\n'));
+          setFailures(results.flatMap(({ refusal }) => refusal?.message ?? []));
+          if (refused.length === 0) onClose();
+        },
       },
-    });
+    );
   }
 
-  const tooMany = shipments.length > MAX_BATCH ? t('orders.shipMany.tooMany', { limit: MAX_BATCH }) : undefined;
+  const tooMany =
+    shipments.length > MAX_BATCH ? t('orders.shipMany.tooMany', { limit: MAX_BATCH }) : undefined;
   const fault = unreadable[0] ? t('orders.shipMany.unreadable', { line: unreadable[0] }) : tooMany;
   return (
     <Sheet
@@ -36,11 +46,23 @@ export function ShipManySheet({ visible, onClose }: { visible: boolean; onClose(
       title={t('orders.shipMany.title')}
       onClose={onClose}
       footer={
-        <Button grow writes="member" label={t('orders.shipMany.submit', { count: shipments.length })} disabled={shipments.length === 0 || fault !== undefined} busy={ship.isPending} onPress={submit} />
+        <Button
+          grow
+          writes="member"
+          label={t('orders.shipMany.submit', { count: shipments.length })}
+          disabled={shipments.length === 0 || fault !== undefined}
+          busy={ship.isPending}
+          onPress={submit}
+        />
       }
     >
       {failures.length > 0 && (
-        <Notice tone="red" icon="alert-circle-outline" title={t('orders.shipMany.failed', { count: failures.length })} message={failures.join('\n')} />
+        <Notice
+          tone="red"
+          icon="alert-circle-outline"
+          title={t('orders.shipMany.failed', { count: failures.length })}
+          message={failures.join('\n')}
+        />
       )}
       <Text>{t('orders.shipMany.hint')}</Text>
       <TextField

@@ -30,7 +30,13 @@ export function useOrderView(): OrderView {
   const q = useDebounced(search.trim()) || undefined;
   const segment = SEGMENTS.find((name) => name === params.status) ?? 'placed';
   const valid = (name: keyof Narrowing) => orderFilter.shape[name].safeParse(params[name]).data;
-  const filter = { status: segment === 'all' ? undefined : segment, q, from: valid('from'), to: valid('to'), country: valid('country') };
+  const filter = {
+    status: segment === 'all' ? undefined : segment,
+    q,
+    from: valid('from'),
+    to: valid('to'),
+    country: valid('country'),
+  };
   return {
     segment,
     search,

@@ -20,10 +20,17 @@ export function useSelection(viewKey: string): Selection {
   const { orders } = state;
 
   const has = (id: string): boolean => orders.some((order) => order.id === id);
-  const drop = ({ id }: SeenOrder): void => setState((last) => ({ ...last, orders: last.orders.filter((order) => order.id !== id) }));
+  const drop = ({ id }: SeenOrder): void =>
+    setState((last) => ({ ...last, orders: last.orders.filter((order) => order.id !== id) }));
   function replace(chosen: SeenOrder[]): void {
     if (chosen.length > MAX_BATCH) toast.info(t('orders.selection.full', { limit: MAX_BATCH }));
     setState({ viewKey, orders: chosen.slice(0, MAX_BATCH).map(({ id, revision }) => ({ id, revision })) });
   }
-  return { orders, has, drop, replace, toggle: (order) => (has(order.id) ? drop(order) : replace([...orders, order])) };
+  return {
+    orders,
+    has,
+    drop,
+    replace,
+    toggle: (order) => (has(order.id) ? drop(order) : replace([...orders, order])),
+  };
 }

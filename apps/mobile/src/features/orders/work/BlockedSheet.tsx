@@ -22,7 +22,14 @@ interface BlockedSheetProps {
 }
 
 /** Starts from the refusal, then follows the stock, so the order can be accepted here once it is covered. */
-export function BlockedSheet({ blocked, visible, accepting, onAccept, onAdjust, onClose }: BlockedSheetProps): ReactElement {
+export function BlockedSheet({
+  blocked,
+  visible,
+  accepting,
+  onAccept,
+  onAdjust,
+  onClose,
+}: BlockedSheetProps): ReactElement {
   const { t } = useTranslation();
   const { order } = blocked;
   const latest = useApi(orderApi.get, { params: { id: order.id } });
@@ -34,7 +41,17 @@ export function BlockedSheet({ blocked, visible, accepting, onAccept, onAdjust, 
       title={t('orders.shortage.title')}
       subtitle={t('orders.numbered', { number: order.number })}
       onClose={onClose}
-      footer={covered && <Button grow writes="member" label={t('orders.accept.action')} busy={accepting} onPress={onAccept} />}
+      footer={
+        covered && (
+          <Button
+            grow
+            writes="member"
+            label={t('orders.accept.action')}
+            busy={accepting}
+            onPress={onAccept}
+          />
+        )
+      }
     >
       {covered ? (
         <Notice tone="green" icon="checkmark-circle-outline" message={t('orders.shortage.covered')} />

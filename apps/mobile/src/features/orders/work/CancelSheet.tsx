@@ -23,7 +23,10 @@ export function CancelSheet({ order, visible, onClose }: OrderSheetProps): React
     },
   });
   const submit = form.handleSubmit((body) => cancel.mutate({ params: { id: order.id }, body }));
-  const presets = PRESETS.map((key) => t(`orders.cancel.reasons.${key}`)).map((label) => ({ value: label as string, label }));
+  const presets = PRESETS.map((key) => t(`orders.cancel.reasons.${key}`)).map((label) => ({
+    value: label as string,
+    label,
+  }));
 
   return (
     <Sheet
@@ -34,7 +37,14 @@ export function CancelSheet({ order, visible, onClose }: OrderSheetProps): React
       footer={
         <>
           <Button grow kind="outline" label={t('orders.cancel.keep')} onPress={onClose} />
-          <Button grow kind="danger" writes="member" label={t('orders.cancel.confirm')} busy={cancel.isPending} onPress={submit} />
+          <Button
+            grow
+            kind="danger"
+            writes="member"
+            label={t('orders.cancel.confirm')}
+            busy={cancel.isPending}
+            onPress={submit}
+          />
         </>
       }
     >
@@ -42,7 +52,13 @@ export function CancelSheet({ order, visible, onClose }: OrderSheetProps): React
       <Bound control={form.control} name="reason">
         {(field) => (
           <Column>
-            <Chips wrap label={t('orders.cancel.presets')} options={presets} value={field.value} onChange={field.onChange} />
+            <Chips
+              wrap
+              label={t('orders.cancel.presets')}
+              options={presets}
+              value={field.value}
+              onChange={field.onChange}
+            />
             <TextField {...field} multiline label={t('orders.cancel.reason')} />
           </Column>
         )}

@@ -21,7 +21,8 @@ export function LabelScanner({ onScan }: LabelScannerProps): ReactElement {
     else toast.info(t('orders.ship.noCamera'));
   }
 
-  if (!scanning) return <Button kind="outline" icon="barcode-outline" label={t('orders.ship.scan')} onPress={start} />;
+  if (!scanning)
+    return <Button kind="outline" icon="barcode-outline" label={t('orders.ship.scan')} onPress={start} />;
   return (
     <>
       <CameraView

@@ -33,7 +33,9 @@ export function ShipSheet({ order, visible, onClose }: OrderSheetProps): ReactEl
       onClose();
     },
   });
-  const submit = form.handleSubmit((body) => ship.isPending || ship.mutate({ params: { id: order.id }, body }));
+  const submit = form.handleSubmit(
+    (body) => ship.isPending || ship.mutate({ params: { id: order.id }, body }),
+  );
 
   return (
     <Sheet
@@ -41,19 +43,45 @@ export function ShipSheet({ order, visible, onClose }: OrderSheetProps): ReactEl
       title={correcting ? t('orders.ship.correctTitle') : t('orders.ship.named', { number })}
       subtitle={order.buyerCompany}
       onClose={onClose}
-      footer={<Button grow writes="member" label={correcting ? t('common.save') : t('orders.ship.action')} busy={ship.isPending} onPress={submit} />}
+      footer={
+        <Button
+          grow
+          writes="member"
+          label={correcting ? t('common.save') : t('orders.ship.action')}
+          busy={ship.isPending}
+          onPress={submit}
+        />
+      }
     >
       <Bound control={form.control} name="trackingNo">
         {(field) => (
-          <TextField {...field} label={t('orders.ship.trackingNo')} autoFocus autoCapitalize="characters" autoCorrect={false} onSubmitEditing={() => void submit()} />
+          <TextField
+            {...field}
+            label={t('orders.ship.trackingNo')}
+            autoFocus
+            autoCapitalize="characters"
+            autoCorrect={false}
+            onSubmitEditing={() => void submit()}
+          />
         )}
       </Bound>
       <LabelScanner onScan={(code) => form.setValue('trackingNo', code, { shouldValidate: true })} />
       <Bound control={form.control} name="carrier">
         {(field) => (
           <Column gap="xs">
-            <TextField {...field} value={field.value ?? ''} label={t('orders.ship.carrierOptional')} onSubmitEditing={() => void submit()} />
-            <Chips wrap label={t('orders.ship.carriers')} options={CARRIERS} value={field.value ?? ''} onChange={field.onChange} />
+            <TextField
+              {...field}
+              value={field.value ?? ''}
+              label={t('orders.ship.carrierOptional')}
+              onSubmitEditing={() => void submit()}
+            />
+            <Chips
+              wrap
+              label={t('orders.ship.carriers')}
+              options={CARRIERS}
+              value={field.value ?? ''}
+              onChange={field.onChange}
+            />
           </Column>
         )}
       </Bound>

@@ -22,8 +22,14 @@ export function Shortages({ order, shortages, onAdjust }: ShortagesProps): React
   const format = useFormat();
   const [showingAll, setShowingAll] = useState(false);
   const shown = showingAll ? shortages : shortages.slice(0, SHOWN_AT_FIRST);
-  const figures = ({ name, needed, available }: Shortage) => ({ name, needed: format.number(needed), available: format.number(available) });
-  const drafted = shortages.slice(0, MOST_IN_DRAFT).map((shortage) => t('orders.shortage.draftLine', figures(shortage)));
+  const figures = ({ name, needed, available }: Shortage) => ({
+    name,
+    needed: format.number(needed),
+    available: format.number(available),
+  });
+  const drafted = shortages
+    .slice(0, MOST_IN_DRAFT)
+    .map((shortage) => t('orders.shortage.draftLine', figures(shortage)));
   const list = [...drafted, ...(shortages.length > MOST_IN_DRAFT ? ['…'] : [])].join('\n');
 
   return (
@@ -44,9 +50,16 @@ export function Shortages({ order, shortages, onAdjust }: ShortagesProps): React
         </Row>
       ))}
       {shown.length < shortages.length && (
-        <Button kind="plain" label={t('orders.shortage.showAll', { shown: format.number(shortages.length) })} onPress={() => setShowingAll(true)} />
+        <Button
+          kind="plain"
+          label={t('orders.shortage.showAll', { shown: format.number(shortages.length) })}
+          onPress={() => setShowingAll(true)}
+        />
       )}
-      <MessageBuyerButton orderId={order.id} draft={t('orders.shortage.draft', { number: order.number, list })} />
+      <MessageBuyerButton
+        orderId={order.id}
+        draft={t('orders.shortage.draft', { number: order.number, list })}
+      />
     </Column>
   );
 }

@@ -43,7 +43,11 @@ export function useOrderWork(onAccepted?: (order: Order) => void): OrderWork {
   function explain(order: Order, error: unknown): void {
     const refusal = error instanceof Refusal ? error : undefined;
     if (refusal?.code === 'insufficient_stock') {
-      setBlocked({ order, shortages: (refusal.details as { shortages: Shortage[] }).shortages, at: Date.now() });
+      setBlocked({
+        order,
+        shortages: (refusal.details as { shortages: Shortage[] }).shortages,
+        at: Date.now(),
+      });
     } else {
       const action = { label: t('common.open'), onPress: () => open('Order', { id: order.id }) };
       toast.error(error, refusal?.code === 'order_changed' ? { action } : undefined);
@@ -56,7 +60,9 @@ export function useOrderWork(onAccepted?: (order: Order) => void): OrderWork {
     if (isAccepting(order)) return;
     setAccepting((ids) => [...ids, order.id]);
     try {
-      await sendAccept({ params: { id: order.id }, body: { revision: order.revision } }).finally(() => setBlocked(undefined));
+      await sendAccept({ params: { id: order.id }, body: { revision: order.revision } }).finally(() =>
+        setBlocked(undefined),
+      );
       toast.success(t('orders.accept.done', { number: order.number }));
       onAccepted?.(order);
     } catch (error) {
