@@ -152,7 +152,6 @@ export const orders = {
     payout: {
       scheduled: 'In the payout of {{date}}',
       paid: 'Paid in the payout of {{date}}',
-      failed: 'The payout of {{date}} failed',
     },
     buyer: 'Buyer',
     noAddress: 'No delivery address was given.',

@@ -65,7 +65,9 @@ export function PaymentCard({ order }: Props): ReactElement {
       </Column>
       {payout && (
         <LinkRow
-          title={t(`orders.detail.payout.${payout.status}`, { date: format.date(payout.scheduledFor) })}
+          title={t(`orders.detail.payout.${payout.status === 'paid' ? 'paid' : 'scheduled'}`, {
+            date: format.date(payout.scheduledFor),
+          })}
           onPress={() => open('Payout', { id: payout.id })}
         />
       )}
