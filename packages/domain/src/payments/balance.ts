@@ -39,7 +39,7 @@ export const overdueOrderSchema = z.object({
   id,
   number: z.string(),
   buyerCompany: z.string(),
-  trackingNo: z.string().nullable(),
+  trackingNo: z.string(),
   shippedAt: instant,
   daysSinceShipped: z.number(),
   payoutAmount: decimal,

@@ -1,6 +1,6 @@
 import * as z from 'zod';
 import { endpoint } from '../endpoint';
-import { date, decimal, flag, id, idParams, instant, pageQuery, pageSchema, text } from '../fields';
+import { date, decimal, flag, id, idParams, instant, MAX_PAGE, pageQuery, pageSchema, text } from '../fields';
 
 export const MAX_CHOSEN_ORDERS = 25_000;
 
@@ -57,7 +57,7 @@ export const payoutLineSchema = z.object({
 export type PayoutLine = z.infer<typeof payoutLineSchema>;
 
 export const payoutDetailSchema = payoutSchema.extend({
-  /** The first 200. `linesCursor` leads to the rest, at `/payouts/:id/lines`. */
+  /** The first 200, or `limit`. `linesCursor` leads to the rest, at `/payouts/:id/lines`. */
   lines: z.array(payoutLineSchema),
   linesCursor: z.string().nullable(),
 });
@@ -91,7 +91,7 @@ export const payoutApi = {
     path: '/payouts/:id',
     summary: 'One payout with its first lines; `brief` leaves out its order ids',
     params: idParams,
-    query: z.object(brief),
+    query: z.object({ ...brief, limit: pageQuery.shape.limit.unwrap().default(MAX_PAGE) }),
     response: payoutDetailSchema,
   }),
   lines: endpoint({

@@ -1,10 +1,125 @@
+import { OVERDUE_AFTER_DAYS, paymentApi, payoutApi } from '@seller-console/domain/payments';
+import type { PaymentsSummary, Payout } from '@seller-console/domain/payments';
 import type { ReactElement } from 'react';
-import { Screen, Skeleton } from '@/components';
+import { useTranslation } from 'react-i18next';
+import { Button, Card, EmptyState, Figure, LinkRow, Missing, Pill, Row, Screen } from '@/components';
+import { useApi, useApiList } from '@/hooks/useApi';
+import { useFormat } from '@/hooks/useFormat';
+import { useLayout } from '@/hooks/useLayout';
+import { open } from '@/services/navigation';
+import { BalanceBridge } from './BalanceBridge';
+import { MoneyRow } from './MoneyRow';
+import { NextPayoutCard } from './NextPayoutCard';
+import { PAYOUT_LOOKS } from './payout-looks';
+import { SummaryAndList } from './SummaryAndList';
+
+const FIGURES = [
+  { name: 'balance', icon: 'wallet-outline', tone: 'orange' },
+  { name: 'earnings', icon: 'trending-up-outline', tone: 'green' },
+  { name: 'paidOut', icon: 'business-outline', tone: 'navy' },
+] as const;
+
+function HeadFigures({ summary }: { summary: PaymentsSummary }): ReactElement {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const { wide, desktop } = useLayout();
+  return (
+    <Row wrap align="stretch" gap={wide ? 'md' : 'sm'}>
+      {FIGURES.slice(0, desktop ? 3 : 2).map(({ name, icon, tone }) => (
+        <Figure
+          key={name}
+          label={t(`payments.${name}`)}
+          value={format.money(summary[name])}
+          icon={wide ? icon : undefined}
+          tone={tone}
+        />
+      ))}
+    </Row>
+  );
+}
+
+function OverdueLink(): ReactElement | null {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const { data } = useApi(paymentApi.overdue, { query: { limit: 1 } });
+  if (!data?.count) return null;
+  return (
+    <Card>
+      <LinkRow
+        icon="hourglass-outline"
+        tone="amber"
+        title={t('payments.overdue.summary', { count: data.count, amount: format.money(data.heldUp) })}
+        subtitle={t('payments.overdue.subtitle', { days: OVERDUE_AFTER_DAYS })}
+        onPress={() => open('OverdueOrders')}
+      />
+    </Card>
+  );
+}
+
+function PayoutRow({ payout }: { payout: Payout }): ReactElement {
+  const { id, status, orderCount: count } = payout;
+  const { t } = useTranslation();
+  const format = useFormat();
+  return (
+    <MoneyRow
+      {...PAYOUT_LOOKS[status]}
+      title={format.date(payout.scheduledFor)}
+      detail={payout.failureReason ?? t('payments.orders', { count, formatted: format.number(count) })}
+      amount={payout.amount}
+      struck={status === 'failed' || status === 'withdrawn'}
+      onPress={() => open('Payout', { id })}
+    >
+      <Pill label={t(`payments.status.${status}`)} tone={PAYOUT_LOOKS[status].tone} />
+    </MoneyRow>
+  );
+}
 
 export default function PaymentsScreen(): ReactElement {
+  const { t } = useTranslation();
+  const { wide } = useLayout();
+  const query = useApi(paymentApi.summary, {});
+  const payouts = useApiList(payoutApi.list, { query: { brief: true } });
+  const summary = query.data;
   return (
-    <Screen title="Payments" level="section">
-      <Skeleton />
+    <Screen
+      title={t('payments.title')}
+      subtitle={wide ? t('payments.subtitle') : undefined}
+      level="section"
+      icon="wallet-outline"
+      body={summary ? 'fill' : 'page'}
+      overlap={summary && <HeadFigures summary={summary} />}
+      actions={
+        <Button
+          kind="header"
+          icon={wide ? 'document-text-outline' : undefined}
+          label={t('payments.statement.title')}
+          onPress={() => open('Statement')}
+        />
+      }
+    >
+      {summary ? (
+        <SummaryAndList
+          summary={
+            <>
+              <NextPayoutCard summary={summary} />
+              <OverdueLink />
+              <BalanceBridge summary={summary} />
+            </>
+          }
+          listTitle={t('payments.history.title')}
+          source={payouts}
+          row={(payout) => <PayoutRow payout={payout} />}
+          empty={
+            <EmptyState
+              icon="wallet-outline"
+              title={t('payments.history.empty')}
+              hint={t('payments.history.emptyHint')}
+            />
+          }
+        />
+      ) : (
+        <Missing query={query} />
+      )}
     </Screen>
   );
 }

@@ -5,6 +5,7 @@ declare module '@/lib/routes' {
     Payments: undefined;
     Payout: { id: string };
     Statement: undefined;
+    OverdueOrders: undefined;
   }
 }
 
@@ -12,4 +13,5 @@ export const paymentsScreens: Screens = {
   Payments: { path: 'payments', load: () => import('./PaymentsScreen') },
   Payout: { path: 'payouts/:id', load: () => import('./PayoutScreen'), under: 'Payments' },
   Statement: { path: 'payments/statement', load: () => import('./StatementScreen'), under: 'Payments' },
+  OverdueOrders: { path: 'payments/overdue', load: () => import('./OverdueOrdersScreen'), under: 'Payments' },
 };

@@ -27,7 +27,7 @@ export const paymentsArea: Area = {
 
     router.read(payoutApi.list, (scope, { query }) => listPayouts(scope, query));
     router.read(payoutApi.get, ({ seller }, { params, query }) =>
-      inSnapshot(pool, (db) => getPayout({ db, seller }, params.id, query.brief)),
+      inSnapshot(pool, (db) => getPayout({ db, seller }, params.id, query)),
     );
     router.read(payoutApi.lines, (scope, { params, query }) => listPayoutLines(scope, params.id, query));
 

@@ -8,7 +8,8 @@ import type { OrderRow } from '../orders';
 
 const DAY_MS = 86_400_000;
 
-type OverdueRow = Pick<OrderRow, 'id' | 'number' | 'buyer_company' | 'tracking_no'> & {
+type OverdueRow = Pick<OrderRow, 'id' | 'number' | 'buyer_company'> & {
+  tracking_no: string;
   shipped_at: Instant;
   due: Minor;
 };

@@ -1,4 +1,4 @@
-import { date, formatAmount, id, MAX_PAGE, notFound } from '@seller-console/domain';
+import { date, formatAmount, id, notFound } from '@seller-console/domain';
 import type { LocalDate, Minor, Page, PageQuery } from '@seller-console/domain';
 import type { CarryingPayout, Payout, PayoutDetail, PayoutLine } from '@seller-console/domain/payments';
 import { sql, type Expression, type RawBuilder } from 'kysely';
@@ -140,10 +140,11 @@ export async function listPayoutLines(
   return lines;
 }
 
-export async function getPayout(scope: SellerScope, payoutId: string, brief: boolean): Promise<PayoutDetail> {
-  const [row, lines] = await Promise.all([
-    readPayout(scope, payoutId),
-    linesOf(scope, payoutId, { limit: MAX_PAGE }),
-  ]);
+export async function getPayout(
+  scope: SellerScope,
+  payoutId: string,
+  { brief, limit }: { brief: boolean; limit: number },
+): Promise<PayoutDetail> {
+  const [row, lines] = await Promise.all([readPayout(scope, payoutId), linesOf(scope, payoutId, { limit })]);
   return { ...(await presentPayout(scope, row, brief)), lines: lines.items, linesCursor: lines.nextCursor };
 }

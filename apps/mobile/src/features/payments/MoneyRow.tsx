@@ -1,0 +1,49 @@
+import type { ReactElement, ReactNode } from 'react';
+import { Card, Column, IconTile, Row, Text, type IconName } from '@/components';
+import { space, type ToneName } from '@/constants/theme';
+import { useFormat } from '@/hooks/useFormat';
+import { useLayout } from '@/hooks/useLayout';
+
+interface MoneyRowProps {
+  icon: IconName;
+  tone: ToneName;
+  title: string;
+  detail: string;
+  amount: string;
+  /** The money did not move after all. */
+  struck?: boolean;
+  /** Shown under the amount. */
+  children?: ReactNode;
+  onPress(): void;
+}
+
+/** A row of any list of money: what it is at the left, and how much at the right. */
+export function MoneyRow(props: MoneyRowProps): ReactElement {
+  const { icon, tone, title, detail, amount, struck, children, onPress } = props;
+  const { wide } = useLayout();
+  return (
+    <Card onPress={onPress} style={{ padding: space.md }}>
+      <Row gap="md">
+        {wide && <IconTile name={icon} tone={tone} />}
+        <Column gap="xxs" grow>
+          <Text variant="strong" numberOfLines={2}>
+            {title}
+          </Text>
+          <Text variant="caption" numberOfLines={3}>
+            {detail}
+          </Text>
+        </Column>
+        <Column gap="xxs" align="flex-end">
+          <Text
+            variant="heading"
+            ink={struck ? 'muted' : 'navy'}
+            style={struck && { textDecorationLine: 'line-through' }}
+          >
+            {useFormat().money(amount)}
+          </Text>
+          {children}
+        </Column>
+      </Row>
+    </Card>
+  );
+}

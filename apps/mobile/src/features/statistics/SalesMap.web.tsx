@@ -1,0 +1,1 @@
+export { DrawnMap as SalesMap } from './DrawnMap';
