@@ -9,6 +9,7 @@ import { returnStatus } from './status';
 export const MAX_RETURN_PHOTOS = 8;
 export const MAX_APPROVED_TOGETHER = 200;
 export const MAX_RETURN_WINDOW_DAYS = 3650;
+export const MAX_INSTRUCTIONS_LENGTH = 2000;
 
 const photoIds = z.array(id).max(MAX_RETURN_PHOTOS, `Add at most ${MAX_RETURN_PHOTOS} photos.`);
 
@@ -22,7 +23,7 @@ export const newReturn = z.object({
 });
 export type NewReturn = z.output<typeof newReturn>;
 
-export const returnApproval = z.object({ instructions: text(0, 2000).optional() });
+export const returnApproval = z.object({ instructions: text(0, MAX_INSTRUCTIONS_LENGTH).optional() });
 export const returnEnding = z.object({ reason: text(1, 500) });
 export const returnReceipt = z.object({
   restock: z.boolean('Say whether the goods go back into stock.'),

@@ -1,10 +1,131 @@
-import type { ReactElement } from 'react';
-import { Screen, Skeleton } from '@/components';
+import { MAX_APPROVED_TOGETHER, returnApi, returnStatus } from '@seller-console/domain/returns';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button, EmptyState, IconButton, List, Row, Screen, SearchField, Segments } from '@/components';
+import { useApi, useApiList } from '@/hooks/useApi';
+import { useDebounced } from '@/hooks/useDebounced';
+import { open, useParams, useSetParams } from '@/services/navigation';
+import { toast } from '@/services/toast';
+import { ApproveSheet } from './ApproveSheet';
+import { ReturnRow } from './ReturnRow';
+
+const SEGMENTS = [...returnStatus.options, 'all'] as const;
 
 export default function ReturnsScreen(): ReactElement {
+  const { t } = useTranslation();
+  const params = useParams<'Returns'>();
+  const setParams = useSetParams<'Returns'>();
+  const segment = SEGMENTS.find((name) => name === params.status) ?? 'requested';
+  const [search, setSearch] = useState('');
+  const q = useDebounced(search.trim());
+  const status = segment === 'all' ? undefined : segment;
+  const list = useApiList(returnApi.list, { query: { status, q } }, { keepPrevious: true });
+  const counts = useApi(returnApi.counts, {}).data;
+
+  const [ticked, setTicked] = useState<string[] | null>(null);
+  const [approving, setApproving] = useState(false);
+  const waiting = list.items.filter((item) => item.status === 'requested').map((item) => item.id);
+  // Only what is on show is approved: a search or a colleague's decision can take a ticked return away.
+  const selected = waiting.filter((id) => ticked?.includes(id));
+  const selecting = ticked !== null && segment === 'requested';
+
+  function select(ids: string[]): void {
+    if (ids.length > MAX_APPROVED_TOGETHER)
+      toast.info(t('returns.list.limit', { count: MAX_APPROVED_TOGETHER }));
+    setTicked(ids.slice(0, MAX_APPROVED_TOGETHER));
+  }
+  const selectionOf = (id: string) => ({
+    selected: selected.includes(id),
+    toggle: () =>
+      select(selected.includes(id) ? selected.filter((other) => other !== id) : [...selected, id]),
+  });
+
+  const empty = q ? (
+    <EmptyState
+      icon="search-outline"
+      title={t('common.noMatches')}
+      hint={t('returns.list.noMatchesHint')}
+      action={
+        status && <Button label={t('returns.list.searchAll')} onPress={() => setParams({ status: 'all' })} />
+      }
+    />
+  ) : (
+    <EmptyState
+      icon="return-down-back-outline"
+      title={t(`returns.list.empty.${segment}`)}
+      hint={t('returns.list.emptyHint')}
+    />
+  );
+
   return (
-    <Screen title="Returns" level="section">
-      <Skeleton />
+    <Screen
+      title={t('returns.title')}
+      subtitle={t('returns.subtitle')}
+      level="section"
+      icon="return-down-back-outline"
+      body="fill"
+      actions={
+        <IconButton
+          kind="header"
+          icon="options-outline"
+          label={t('returns.settings.title')}
+          onPress={() => open('RefundSettings')}
+        />
+      }
+      overlap={
+        <Segments
+          label={t('returns.list.statuses')}
+          options={SEGMENTS.map((value) => ({
+            value,
+            label: t(`returns.status.${value}`),
+            count: value === 'all' ? undefined : counts?.[value],
+          }))}
+          value={segment}
+          onChange={(next) => setParams({ status: next })}
+        />
+      }
+      toolbar={
+        <Row>
+          <SearchField grow label={t('returns.list.search')} value={search} onChange={setSearch} />
+          {selecting && <Button kind="outline" label={t('common.cancel')} onPress={() => setTicked(null)} />}
+          {!selecting && segment === 'requested' && waiting.length > 1 && (
+            <Button
+              kind="outline"
+              writes="member"
+              label={t('returns.list.select')}
+              onPress={() => setTicked([])}
+            />
+          )}
+        </Row>
+      }
+      footer={
+        selecting && (
+          <>
+            <Button kind="outline" label={t('returns.list.selectAll')} onPress={() => select(waiting)} />
+            <Button
+              writes="member"
+              icon="checkmark"
+              label={t('returns.list.approveSelected', { count: selected.length })}
+              disabled={selected.length === 0}
+              onPress={() => setApproving(true)}
+            />
+          </>
+        )
+      }
+    >
+      <List
+        key={segment}
+        source={list}
+        extraData={ticked}
+        empty={empty}
+        row={(item) => <ReturnRow item={item} selection={selecting ? selectionOf(item.id) : undefined} />}
+      />
+      <ApproveSheet
+        ids={selected}
+        visible={approving}
+        onClose={() => setApproving(false)}
+        onDecided={() => setTicked(null)}
+      />
     </Screen>
   );
 }
