@@ -63,7 +63,7 @@ export function useRefundFlow(item: ReturnDetail, close: () => void): RefundFlow
   return {
     stage: stage === 'pending' ? (latest?.status ?? stage) : stage,
     form,
-    failure: latest?.error ?? refund.data?.error ?? null,
+    failure: latest?.error ?? null,
     sending: refund.isPending,
     edit: () => setStage('editing'),
     review: form.handleSubmit(({ amount }) => {
