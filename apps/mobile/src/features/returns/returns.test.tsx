@@ -4,8 +4,11 @@ import { refreshTopics } from '@/services/query-cache';
 import { refuse, renderApp, serve, testAccount } from '../../../test/render-app';
 import { receivedReturn, testRefund, testRefundSettings, testReturn } from '../../../test/return-records';
 
-const press = async (name: string, role = 'button') =>
-  fireEvent.press(await screen.findByRole(role, { name }));
+async function press(name: string, role = 'button'): Promise<void> {
+  const control = await screen.findByRole(role, { name });
+  // A form validates after the press has returned.
+  await act(async () => fireEvent.press(control));
+}
 const shows = async (text: string | RegExp) => expect(await screen.findByText(text)).toBeOnTheScreen();
 
 async function openReturn(item: ReturnDetail): Promise<void> {
