@@ -2,6 +2,9 @@ import { mkdtemp, rm } from 'node:fs/promises';
 import path from 'node:path';
 import pg from 'pg';
 import * as z from 'zod';
+import { openPool } from '../platform/database/connection';
+import { visitDatabase } from '../platform/database/open-database';
+import type { Settings } from '../platform/settings';
 
 /**
  * A backup is a gzipped tar of manifest.json, tables/<name> in PostgreSQL's COPY text format, and media/<key>.
@@ -38,4 +41,15 @@ export async function listTables(client: pg.ClientBase): Promise<Table[]> {
 export async function withScratch(parent: string, work: (folder: string) => Promise<void>): Promise<void> {
   const folder = await mkdtemp(path.join(parent, '.archive-'));
   await work(folder).finally(() => rm(folder, { recursive: true, force: true }));
+}
+
+/** COPY cannot share a pipelined connection, so this pool has plain ones. */
+export function withCopyPool<Result>(
+  settings: Settings,
+  work: (pool: pg.Pool) => Promise<Result>,
+): Promise<Result> {
+  return visitDatabase(settings, (url) => {
+    const pool = openPool(url, { max: 2 }, () => undefined);
+    return work(pool).finally(() => pool.end());
+  });
 }

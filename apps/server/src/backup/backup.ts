@@ -7,11 +7,10 @@ import copyStreams from 'pg-copy-streams';
 import * as tar from 'tar';
 import { storedMediaKeys } from '../modules/media';
 import { queryBuilder } from '../platform/database/connection';
-import { withCurrentDatabase } from '../platform/database/current-database';
-import { LATEST_FORMAT } from '../platform/database/migrate';
+import { LATEST_FORMAT, migrate } from '../platform/database/migrate';
 import { openMediaStore } from '../platform/media/store';
 import type { Settings } from '../platform/settings';
-import { copyTarget, listTables, withScratch, type Manifest } from './archive';
+import { copyTarget, listTables, withCopyPool, withScratch, type Manifest } from './archive';
 
 async function dumpDatabase(client: pg.PoolClient, folder: string): Promise<Manifest> {
   await client.query('begin isolation level repeatable read read only');
@@ -32,7 +31,8 @@ async function dumpDatabase(client: pg.PoolClient, folder: string): Promise<Mani
 /** The tables come from one snapshot, and media files never change, so the server can keep running. */
 export async function backUp(settings: Settings, file: string): Promise<void> {
   await withScratch(path.dirname(path.resolve(file)), async (folder) => {
-    const manifest = await withCurrentDatabase(settings, async (pool) => {
+    const manifest = await withCopyPool(settings, async (pool) => {
+      await migrate(pool);
       const client = await pool.connect();
       return dumpDatabase(client, folder).finally(() => client.release());
     });

@@ -5,13 +5,12 @@ import { pipeline } from 'node:stream/promises';
 import pg from 'pg';
 import copyStreams from 'pg-copy-streams';
 import * as tar from 'tar';
-import { withPool } from '../platform/database/current-database';
 import { migrate } from '../platform/database/migrate';
 import { openMediaStore } from '../platform/media/store';
 import { MIGRATIONS } from '../platform/migrations';
 import { OperatorError } from '../platform/operator-error';
 import type { Settings } from '../platform/settings';
-import { copyTarget, listTables, manifestSchema, withScratch, type Manifest } from './archive';
+import { copyTarget, listTables, manifestSchema, withCopyPool, withScratch, type Manifest } from './archive';
 
 async function unpack(file: string, folder: string): Promise<Manifest> {
   try {
@@ -65,7 +64,7 @@ export async function restore(settings: Settings, file: string): Promise<void> {
     const manifest = await unpack(file, folder);
     if (!(manifest.format in MIGRATIONS))
       throw new OperatorError('This backup is from a newer Seller Console. Upgrade to restore it.');
-    await withPool(settings, async (pool) => {
+    await withCopyPool(settings, async (pool) => {
       const client = await pool.connect();
       try {
         await refuseIfUsed(client);

@@ -39,6 +39,15 @@ function changeNotifier(send: (sellerId: string, change: DataChanged) => void): 
   };
 }
 
+/** The adapter never returns a listening connection that has died, so each database restart would cost one. */
+function reclaiming(pool: pg.Pool): pg.Pool {
+  async function connect(): Promise<pg.PoolClient> {
+    const client = await pool.connect();
+    return client.once('end', () => client.release(true));
+  }
+  return { query: pool.query.bind(pool), connect } as pg.Pool;
+}
+
 export function openLive(options: {
   server: HttpServer;
   pool: pg.Pool;
@@ -47,7 +56,7 @@ export function openLive(options: {
 }): Live {
   const { server, pool, identify, onError } = options;
   const io: Live['io'] = new Server(server, {
-    adapter: createAdapter(pool, { errorHandler: onError }),
+    adapter: createAdapter(reclaiming(pool), { errorHandler: onError }),
     serveClient: false,
   });
 
