@@ -1,5 +1,6 @@
 import { isDeepStrictEqual } from 'node:util';
-import { formatAmount, sum, toMinor, type LocalDate } from '@seller-console/domain';
+import { formatAmount, localDate, sum, toMinor, type LocalDate } from '@seller-console/domain';
+import { sellerApi } from '@seller-console/domain/accounts';
 import { orderApi } from '@seller-console/domain/orders';
 import { paymentApi } from '@seller-console/domain/payments';
 import { productApi, type Product } from '@seller-console/domain/products';
@@ -37,7 +38,8 @@ export async function readFigures(
   seller: ApiClient,
   { orders, expected }: History,
 ): Promise<Record<string, unknown>> {
-  const days = orders.map((order) => order.placedAt.slice(0, 10)).sort();
+  const { timeZone, currency } = await seller(sellerApi.get, {});
+  const days = orders.map((order) => localDate(order.placedAt, timeZone)).sort();
   const [first = '', last = ''] = [days[0], days.at(-1)];
   const products = await allProducts(seller);
   const { locations, topCategories } = await seller(statisticsApi.get, {
@@ -45,8 +47,10 @@ export async function readFigures(
   });
   const salesIn = (country: string): string =>
     formatAmount(
-      sum(locations.filter((place) => place.country === country).map((place) => toMinor(place.sales, 'GBP'))),
-      'GBP',
+      sum(
+        locations.filter((place) => place.country === country).map((place) => toMinor(place.sales, currency)),
+      ),
+      currency,
     );
 
   const figures: Record<string, unknown> = {
