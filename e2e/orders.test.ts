@@ -21,14 +21,16 @@ test('check 4: an order of 3 against a stock of 2 is blocked, and accepted once 
   await expect(sheet.getByText('3 needed, 2 available')).toBeVisible();
   expect(await seller.stockOf(mugs)).toBe(2);
   await button(sheet, 'Close').click();
+  await page.getByText(`#${order.number}`, { exact: true }).click();
+  await expect(page.getByText('3 needed, 2 available')).toBeVisible();
 
   await app.marketplace(orderApi.amend, {
     params: { id: order.id },
     body: { lines: [{ id: order.lines[0]!.id, qty: 2 }] },
   });
-  await button(page, `Review order #${order.number}`).click();
   await expect(page.getByText('Mugs: 3 → 2').first()).toBeVisible();
   await button(page, 'Accept').click();
+  await button(page, 'Accept the new quantities').click();
   await expect(button(page, 'Mark shipped')).toBeVisible();
   expect(await seller.stockOf(mugs)).toBe(0);
 });
@@ -120,4 +122,19 @@ test('an order of 1,112 lines draws only the lines in sight, and any line can be
   expect(await page.getByText('Mugs', { exact: true }).count()).toBeLessThan(100);
   await search.fill('bowl');
   await expect(page.getByText('Bowls', { exact: true })).toBeVisible();
+});
+
+test('a blocked accept is restocked and accepted without leaving the list', async () => {
+  const seller = await app.newSeller();
+  const mugs = await seller.product({ name: 'Mugs', stock: 2 });
+  const order = await seller.order([[mugs, 3]]);
+  const page = await app.open(seller, '/orders');
+
+  await button(page, `Accept order #${order.number}`).click();
+  await button(page, 'Adjust stock of Mugs').click();
+  await page.getByLabel('Units to add').fill('10');
+  await button(page, 'Save').click();
+  await button(page, 'Accept').click();
+  await expect(segment(page, 'Processing (1)')).toBeVisible();
+  expect(await seller.stockOf(mugs)).toBe(9);
 });

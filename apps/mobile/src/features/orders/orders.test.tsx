@@ -95,13 +95,14 @@ test('check 5: cancelling a processing order needs a reason, and moves it to Can
   expect(sent.map((request) => request.body)).toEqual([{ reason: 'Out of stock' }]);
 });
 
-test('a batch sends the revisions that were on the screen, and says which order failed and why', async () => {
+test('a batch leaves out changed orders, sends revisions, and says which order failed and why', async () => {
   const [first, second] = [anOrder(11), anOrder(12)];
   serveList([first, second]);
   serve(orderBatchApi.inStock, {
     orders: [
       { id: first.id, revision: 1 },
-      { id: second.id, revision: 2 },
+      { id: second.id, revision: 1 },
+      { id: uuid(13), revision: 2 },
     ],
   });
   const refusal = { code: 'order_changed', message: 'The buyer changed order #12.' };

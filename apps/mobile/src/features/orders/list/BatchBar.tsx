@@ -1,4 +1,9 @@
-import { orderBatchApi, type BatchOutcome, type ListedOrder } from '@seller-console/domain/orders';
+import {
+  orderBatchApi,
+  type BatchOutcome,
+  type ListedOrder,
+  type SeenOrder,
+} from '@seller-console/domain/orders';
 import { useMutation } from '@tanstack/react-query';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -65,13 +70,20 @@ export function BatchBar({ view, shown, hasMore, selection }: BatchBarProps): Re
       .then((list) => printPage(pickListPage(list, format)))
       .catch(toast.error);
 
+  const placed = status === 'placed';
+  /** An order that the buyer changed is never swept up with the rest: the seller may not have seen the change. */
+  function selectMany(candidates: SeenOrder[]): void {
+    const unchanged = candidates.filter((order) => !placed || order.revision === 1);
+    const leftOut = candidates.length - unchanged.length;
+    if (leftOut > 0) toast.info(t('orders.selection.changed', { count: leftOut }));
+    selection.replace(unchanged);
+  }
+
   const selectInStock = useMutation({
     mutationFn: async () => {
       const covered = (await api(orderBatchApi.inStock, { query })).orders;
       if (covered.length === 0) toast.info(t('orders.selection.noneInStock'));
-      // An order on the screen is selected as the screen shows it, even if the server knows a newer revision.
-      const onScreen = new Map(shown.map((order) => [order.id, order]));
-      selection.replace(covered.map((order) => onScreen.get(order.id) ?? order));
+      selectMany(covered);
     },
     onError: (error) => toast.error(error),
   });
@@ -87,7 +99,6 @@ export function BatchBar({ view, shown, hasMore, selection }: BatchBarProps): Re
     },
   });
 
-  const placed = status === 'placed';
   const count = orders.length;
   const pickList = {
     kind: 'outline',
@@ -103,7 +114,7 @@ export function BatchBar({ view, shown, hasMore, selection }: BatchBarProps): Re
           <Button
             kind="plain"
             label={hasMore ? t('orders.selection.first', { count: shown.length }) : t('orders.selection.all')}
-            onPress={() => selection.replace(shown)}
+            onPress={() => selectMany(shown)}
           />
           {placed ? (
             <Button

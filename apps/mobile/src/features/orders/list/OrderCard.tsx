@@ -75,8 +75,7 @@ export function OrderCard(props: OrderCardProps): ReactElement {
   const counted = useCounted();
   const { number, status, firstItemName: name } = order;
   const placed = status === 'placed';
-  const goods =
-    order.lineCount > 1 ? t('orders.andMore', { name, shown: format.number(order.lineCount - 1) }) : name;
+  const size = [order.lineCount > 1 && counted('lines', order.lineCount), counted('units', order.units)];
 
   return (
     <Card selected={isOpen} style={styles.card}>
@@ -90,7 +89,9 @@ export function OrderCard(props: OrderCardProps): ReactElement {
             </Text>
           </Row>
           <Text numberOfLines={1}>{`${order.buyerCompany} · ${countryName(order.buyerCountry)}`}</Text>
-          <Text variant="caption" numberOfLines={1}>{`${counted('units', order.units)} · ${goods}`}</Text>
+          <Text variant="caption" numberOfLines={1}>
+            {[...size, name].filter(Boolean).join(' · ')}
+          </Text>
         </Column>
       </Tappable>
       <Divider />
