@@ -8,7 +8,7 @@ import { useLayout } from '@/hooks/useLayout';
 import { useParams } from '@/services/navigation';
 import { OrderActions } from './detail/OrderActions';
 import { OrderBody, OrderProgress } from './detail/OrderBody';
-import { useOrderWork } from './work/useOrderWork';
+import { useOrderWork } from './useOrderWork';
 
 /** On a shorter screen the progress card scrolls away with the rest. */
 const HEIGHT_TO_PIN_PROGRESS = 800;

@@ -11,7 +11,7 @@ import { OrderList } from './list/OrderList';
 import { SearchBar } from './list/SearchBar';
 import { SEGMENTS, useOrderView } from './list/useOrderView';
 import { useSelection } from './list/useSelection';
-import { useOrderWork } from './work/useOrderWork';
+import { useOrderWork } from './useOrderWork';
 
 export default function OrdersScreen(): ReactElement {
   const { t } = useTranslation();

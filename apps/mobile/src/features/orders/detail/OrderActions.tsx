@@ -10,7 +10,7 @@ import { useSeller } from '@/services/session-store';
 import { toast } from '@/services/toast';
 import { packingSlip } from '../printing';
 import { useShortcuts } from '../useShortcuts';
-import type { OrderWork } from '../work/useOrderWork';
+import type { OrderWork } from '../useOrderWork';
 import { lastAmendment } from './OrderBody';
 
 /** The buttons and keys of the open order. Give it the order's id as its key. */

@@ -4,8 +4,8 @@ import { useTranslation } from 'react-i18next';
 import { Card, Column, Notice, ORDER_TONES, Pill, Row, Text } from '@/components';
 import { OrderReturns } from '@/features/returns';
 import { useFormat } from '@/hooks/useFormat';
-import { Shortages } from '../work/Shortages';
-import type { OrderWork } from '../work/useOrderWork';
+import { Shortages } from '../Shortages';
+import type { OrderWork } from '../useOrderWork';
 import { BuyerCard, HistoryCard, ItemsCard, PaymentCard, ShippingCard } from './cards';
 import { Steps } from './Steps';
 

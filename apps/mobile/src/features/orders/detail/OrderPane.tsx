@@ -5,7 +5,7 @@ import { ScrollView } from 'react-native';
 import { Column, Divider, Loaded, Row } from '@/components';
 import { space } from '@/constants/theme';
 import { useApi } from '@/hooks/useApi';
-import type { OrderWork } from '../work/useOrderWork';
+import type { OrderWork } from '../useOrderWork';
 import { OrderActions } from './OrderActions';
 import { OrderBody, OrderProgress } from './OrderBody';
 

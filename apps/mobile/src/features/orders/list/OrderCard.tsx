@@ -19,7 +19,7 @@ import { space } from '@/constants/theme';
 import { MediaImage } from '@/features/media';
 import { useFormat } from '@/hooks/useFormat';
 import { useCounted } from '../useCounted';
-import type { OrderWork } from '../work/useOrderWork';
+import type { OrderWork } from '../useOrderWork';
 import type { Selection } from './useSelection';
 
 interface OrderCardProps {

@@ -7,7 +7,7 @@ import type { ApiList } from '@/hooks/useApi';
 import { useLayout } from '@/hooks/useLayout';
 import { open } from '@/services/navigation';
 import { useShortcuts } from '../useShortcuts';
-import type { OrderWork } from '../work/useOrderWork';
+import type { OrderWork } from '../useOrderWork';
 import { OrderCard } from './OrderCard';
 import type { OrderView } from './useOrderView';
 import type { Selection } from './useSelection';
