@@ -53,7 +53,15 @@ export default function FeaturedScreen(): ReactElement {
     onPress: () => setTask({ kind: 'add' }),
   } as const;
   const padding = { paddingHorizontal: gutter, paddingTop: space.md, paddingBottom: space.xl };
-  const views = VIEWS.map((value) => ({ value, label: t(`featuring.views.${value}`) }));
+  // A desktop always shows the shelf, and one of the other two beside it.
+  const chosen = desktop && view === 'shelf' ? 'preview' : view;
+  const views = VIEWS.slice(desktop ? 1 : 0).map((value) => ({
+    value,
+    label: t(`featuring.views.${value}`),
+  }));
+  const tabs = (
+    <Segments label={t('featuring.views.label')} options={views} value={chosen} onChange={setView} />
+  );
   return (
     <Screen
       title={t('featuring.title')}
@@ -62,15 +70,11 @@ export default function FeaturedScreen(): ReactElement {
       icon="star-outline"
       body="fill"
       actions={wide ? <Button kind="accent" {...add} /> : <IconButton kind="accent" {...add} />}
-      overlap={
-        !desktop && (
-          <Segments label={t('featuring.views.label')} options={views} value={view} onChange={setView} />
-        )
-      }
+      overlap={!desktop && tabs}
     >
       <Row gap="none" align="stretch" grow>
         {(desktop || view === 'shelf') && (
-          <Column style={{ flex: 3 }}>
+          <Column style={[{ flex: 3 }, !shelf.data && padding]}>
             <Loaded query={shelf}>
               {(products) => (
                 <ShelfList
@@ -84,16 +88,15 @@ export default function FeaturedScreen(): ReactElement {
             </Loaded>
           </Column>
         )}
-        {(desktop || view !== 'shelf') && (
+        {chosen !== 'shelf' && (
           <ScrollView
             tabIndex={0}
             style={{ flex: 2 }}
             contentContainerStyle={[padding, { gap: space.md }, desktop && { paddingLeft: space.xs }]}
           >
-            {(desktop || view === 'preview') && <BuyerPreview />}
-            {(desktop || view === 'suggestions') && (
-              <Suggestions onFeature={(product) => void bringIn(product)} />
-            )}
+            {desktop && tabs}
+            {chosen === 'preview' && <BuyerPreview />}
+            {chosen === 'suggestions' && <Suggestions onFeature={(product) => void bringIn(product)} />}
           </ScrollView>
         )}
       </Row>

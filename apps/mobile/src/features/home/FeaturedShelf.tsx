@@ -11,7 +11,7 @@ import { useLayout } from '@/hooks/useLayout';
 import { open } from '@/services/navigation';
 import { HeadingLink } from './HeadingLink';
 
-const PICTURE = { phone: 100, desktop: 132 };
+const PICTURE = { phone: 100, desktop: 144 };
 
 function ShelfItem({ product }: { product: HomeProduct }): ReactElement {
   const format = useFormat();

@@ -32,13 +32,13 @@ function DesktopHome({ home }: { home: Home }): ReactElement {
       <Row gap="md" align="flex-start">
         <Column style={{ flex: 3 }}>
           <SalesCard home={home} tall />
-          {home.hasProducts && <FeaturedShelf products={home.featured} />}
+          <PayoutCard payout={home.nextPayout} />
         </Column>
         <Column style={{ flex: 2 }}>
           <WaitingOrders home={home} />
-          <PayoutCard payout={home.nextPayout} />
         </Column>
       </Row>
+      {home.hasProducts && <FeaturedShelf products={home.featured} />}
     </>
   );
 }

@@ -97,7 +97,7 @@ export function SalesCard({ home, tall }: { home: Home; tall?: boolean }): React
             <Progress home={home} />
           </Row>
         </Column>
-        {home.hasProducts && <RecentBars days={home.recentSales} height={tall ? 150 : 44} />}
+        {home.hasProducts && <RecentBars days={home.recentSales} height={tall ? 142 : 44} />}
       </LinearGradient>
     </Tappable>
   );

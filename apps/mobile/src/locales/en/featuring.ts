@@ -12,7 +12,7 @@ export const featuring = {
   views: { label: 'View', shelf: 'Your shelf', preview: 'Preview', suggestions: 'Suggestions' },
   empty: 'Nothing is featured yet',
   emptyHint: 'Buyers see featured products first, in the order that you set.',
-  orderHint: 'Buyers see these first, in this order. Drag a handle or use the arrows.',
+  orderHint: 'Buyers see these first. Drag or use the arrows to reorder.',
   moveUp: 'Move {{name}} up',
   moveDown: 'Move {{name}} down',
   remove: 'Remove {{name}}',
