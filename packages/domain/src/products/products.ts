@@ -8,7 +8,7 @@ export const MAX_PRODUCT_IMAGES = 8;
 
 export const productFields = z.object({
   name: text(3, 120),
-  categoryId: id,
+  categoryId: z.guid('Choose a category.').toLowerCase(),
   description: text(0, 10_000).optional(),
   imageIds: z.array(id).max(MAX_PRODUCT_IMAGES, `Add at most ${MAX_PRODUCT_IMAGES} images.`).optional(),
   unitPrice: decimal.regex(/^[\d.]*[1-9]/, 'The price must be more than 0.'),

@@ -1,0 +1,168 @@
+import { categoryApi, MAX_PRODUCT_IMAGES, type Product } from '@seller-console/domain/products';
+import type { ReactElement } from 'react';
+import type { Control } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import {
+  AmountField,
+  Card,
+  Column,
+  LinkRow,
+  QuantityField,
+  Row,
+  SelectField,
+  Text,
+  TextField,
+} from '@/components';
+import { Bound } from '@/components/fields/Bound';
+import { space } from '@/constants/theme';
+import { FeaturedToggle } from '@/features/featuring';
+import { PhotoField } from '@/features/media';
+import { useApi } from '@/hooks/useApi';
+import { useFormat } from '@/hooks/useFormat';
+import { open } from '@/services/navigation';
+import { useSeller } from '@/services/session-store';
+import type { FormValues } from './product-form';
+import { StatusPill } from './ProductPills';
+
+interface CardProps {
+  control: Control<FormValues>;
+  readOnly: boolean;
+}
+
+export function DetailsCard({ control, readOnly }: CardProps): ReactElement {
+  const { t } = useTranslation();
+  const categories = useApi(categoryApi.list, {}).data?.items ?? [];
+  const options = categories.map(({ id, name }) => ({ value: id, label: name }));
+  return (
+    <Card title={t('products.editor.details')} icon="pricetag-outline" tone="purple">
+      <Bound control={control} name="name">
+        {(field) => <TextField label={t('products.editor.name')} readOnly={readOnly} {...field} />}
+      </Bound>
+      <Row gap="md" align="flex-start">
+        <Bound control={control} name="sku">
+          {(field) => (
+            <TextField
+              grow
+              label={t('products.editor.sku')}
+              autoCapitalize="none"
+              autoCorrect={false}
+              readOnly={readOnly}
+              {...field}
+            />
+          )}
+        </Bound>
+        <Bound control={control} name="categoryId">
+          {(field) => (
+            <SelectField
+              grow
+              label={t('products.editor.category')}
+              options={options}
+              disabled={readOnly}
+              {...field}
+            />
+          )}
+        </Bound>
+      </Row>
+      <Bound control={control} name="description">
+        {(field) => (
+          <TextField multiline label={t('products.editor.description')} readOnly={readOnly} {...field} />
+        )}
+      </Bound>
+    </Card>
+  );
+}
+
+export function PricingCard({
+  control,
+  readOnly,
+  stockDelta,
+}: CardProps & { stockDelta: number }): ReactElement {
+  const { t } = useTranslation();
+  const { currency } = useSeller();
+  const units = useFormat().number(Math.abs(stockDelta));
+  const stockHint =
+    stockDelta === 0
+      ? undefined
+      : t(stockDelta > 0 ? 'products.editor.stockAdds' : 'products.editor.stockRemoves', { units });
+  const quantity = (name: 'moq' | 'stock' | 'lowStockThreshold', hint?: string): ReactElement => (
+    <Bound control={control} name={name}>
+      {(field) => (
+        <QuantityField grow label={t(`products.editor.${name}`)} hint={hint} readOnly={readOnly} {...field} />
+      )}
+    </Bound>
+  );
+  return (
+    <Card title={t('products.editor.pricing')} icon="cash-outline" tone="blue">
+      <Row gap="md" align="flex-start">
+        <Bound control={control} name="unitPrice">
+          {(field) => (
+            <AmountField
+              grow
+              label={t('products.editor.unitPrice', { currency })}
+              readOnly={readOnly}
+              {...field}
+            />
+          )}
+        </Bound>
+        {quantity('moq')}
+      </Row>
+      <Row gap="md" align="flex-start">
+        {quantity('stock', stockHint)}
+        {quantity('lowStockThreshold')}
+      </Row>
+    </Card>
+  );
+}
+
+export function PhotosCard(
+  props: Pick<CardProps, 'control'> & { onBusyChange(uploading: boolean): void },
+): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <Card>
+      <Bound control={props.control} name="imageIds">
+        {(field) => (
+          <PhotoField
+            label={t('products.editor.photos')}
+            hint={t('products.editor.photosHint')}
+            max={MAX_PRODUCT_IMAGES}
+            writes="owner"
+            onBusyChange={props.onBusyChange}
+            {...field}
+          />
+        )}
+      </Bound>
+    </Card>
+  );
+}
+
+/** What takes effect at once, with no save. */
+export function SellingCard({ product }: { product: Product }): ReactElement {
+  const { t } = useTranslation();
+  const productId = product.id;
+  return (
+    <Card style={{ gap: space.xs }}>
+      <Row>
+        <StatusPill status={product.status} />
+        <Text variant="caption" grow>
+          {t(`products.editor.statusHint.${product.status}`)}
+        </Text>
+      </Row>
+      {product.status === 'active' && (
+        <Row>
+          <Column gap="none" grow>
+            <Text variant="strong">{t('products.editor.featured')}</Text>
+            <Text variant="caption">{t('products.editor.featuredHint')}</Text>
+          </Column>
+          <FeaturedToggle product={product} />
+        </Row>
+      )}
+      <LinkRow
+        title={t('offers.title')}
+        subtitle={t('products.editor.offersHint')}
+        onPress={() => open('Offers', { productId })}
+      />
+      <LinkRow title={t('products.editor.history')} onPress={() => open('Movements', { productId })} />
+    </Card>
+  );
+}

@@ -1,0 +1,113 @@
+import { Refusal } from '@seller-console/domain';
+import { productAllows, productApi, type Product } from '@seller-console/domain/products';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button, Column, Notice, Row, Screen } from '@/components';
+import { showRefusal } from '@/components/fields/Bound';
+import { useAction } from '@/hooks/useAction';
+import { keyOf } from '@/hooks/useApi';
+import { useLayout } from '@/hooks/useLayout';
+import { useIsOwner } from '@/hooks/usePermissions';
+import { useUnsavedChanges } from '@/hooks/useUnsavedChanges';
+import { open, useSetParams } from '@/services/navigation';
+import { queryClient } from '@/services/query-cache';
+import { toast } from '@/services/toast';
+import { DeleteButton } from './DeleteButton';
+import { DetailsCard, PhotosCard, PricingCard, SellingCard } from './EditorCards';
+import type { FormValues } from './product-form';
+import { useProductForm } from './useProductForm';
+
+const STATUS_CHANGES = ['publish', 'pause', 'restore'] as const;
+
+/** Without a product, it makes one. A change of status saves the form first. */
+export function ProductEditor({ product }: { product?: Product }): ReactElement {
+  const { t } = useTranslation();
+  const { desktop, wide } = useLayout();
+  const setParams = useSetParams<'ProductEditor'>();
+  const { form, unsaved, stockDelta, store } = useProductForm(product);
+  const [uploading, setUploading] = useState(false);
+  const leaveUnasked = useUnsavedChanges(unsaved || uploading);
+  const fields = { control: form.control, readOnly: !useIsOwner() };
+
+  const status = product?.status ?? 'draft';
+  const change = STATUS_CHANGES.find((action) => productAllows(status, action)) ?? 'publish';
+  const changeStatus = useAction(productApi[change], {
+    onSuccess: (changed) => toast.success(t(`products.editor.now.${changed.status}`)),
+    onError: (error) =>
+      toast.error(error, {
+        detail: error instanceof Refusal ? t(`products.editor.stays.${status}`) : undefined,
+      }),
+  });
+
+  // A field at fault may be scrolled out of sight.
+  const pointAtFaults = (): void => toast.error(t('products.editor.invalid'));
+
+  async function save(values: FormValues, withStatus: boolean): Promise<void> {
+    const stored = await store(values).catch((error: unknown) => {
+      showRefusal(form, error);
+      if (error instanceof Refusal && Object.keys(error.fields ?? {}).some((name) => name in values))
+        pointAtFaults();
+    });
+    if (!stored) return;
+    const params = { id: stored.id };
+    if (!withStatus) toast.success(t(status === 'draft' ? 'products.editor.now.draft' : 'common.saved'));
+    const latest = withStatus ? await changeStatus.mutateAsync({ params }).catch(() => stored) : stored;
+    if (product) return;
+    queryClient.setQueryData(keyOf(productApi.get, { params }), latest);
+    setParams(params);
+  }
+
+  const submit = (withStatus: boolean) => ({
+    grow: !wide,
+    writes: 'owner' as const,
+    disabled: uploading || form.formState.isSubmitting || (!withStatus && product !== undefined && !unsaved),
+    onPress: form.handleSubmit((values) => save(values, withStatus), pointAtFaults),
+  });
+  const footer = (
+    <>
+      <Button
+        kind={change === 'publish' ? 'outline' : 'primary'}
+        label={t(status === 'draft' ? 'products.editor.saveDraft' : 'common.save')}
+        {...submit(false)}
+      />
+      <Button
+        kind={change === 'publish' ? 'primary' : 'outline'}
+        label={t(`products.editor.${change}`)}
+        {...submit(true)}
+      />
+    </>
+  );
+
+  function leave(): void {
+    leaveUnasked();
+    open('Products');
+  }
+
+  return (
+    <Screen
+      title={product?.name ?? t('products.editor.new')}
+      subtitle={product?.sku}
+      actions={
+        product && productAllows(status, 'archive') && <DeleteButton product={product} onRemoved={leave} />
+      }
+      footer={footer}
+    >
+      {fields.readOnly && <Notice tone="blue" message={t('products.editor.ownerOnly')} />}
+      {/* One tree at every width, so that turning a tablet loses no upload. */}
+      <Row
+        gap="md"
+        align={desktop ? 'flex-start' : 'stretch'}
+        style={!desktop && { flexDirection: 'column' }}
+      >
+        <Column grow={desktop}>
+          <DetailsCard {...fields} />
+          <PricingCard {...fields} stockDelta={stockDelta} />
+        </Column>
+        <Column grow={desktop}>
+          <PhotosCard control={form.control} onBusyChange={setUploading} />
+          {product && <SellingCard product={product} />}
+        </Column>
+      </Row>
+    </Screen>
+  );
+}
