@@ -3,12 +3,12 @@ import type { Product, ProductFields } from '@seller-console/domain/products';
 export type FormValues = Required<ProductFields>;
 type FieldName = keyof FormValues;
 
-export function blankValues(categoryId: string | null): FormValues {
+export function blankValues(categoryId?: string | null): FormValues {
   const texts = { name: '', sku: '', description: '', unitPrice: '' };
   return { ...texts, categoryId: categoryId ?? '', imageIds: [], moq: 1, stock: 0, lowStockThreshold: 5 };
 }
 
-const FIELD_NAMES = Object.keys(blankValues(null)) as FieldName[];
+const FIELD_NAMES = Object.keys(blankValues()) as FieldName[];
 
 function pick(values: FormValues, names: FieldName[]): Partial<FormValues> {
   return Object.fromEntries(names.map((name) => [name, values[name]]));

@@ -6,6 +6,7 @@ import * as z from 'zod';
 import type { Db } from '../../platform/database/connection';
 import { readCursor, toPage } from '../../platform/database/paging';
 import { sellerById } from '../../platform/seller-scope';
+import { ON_SHELF } from '../featuring';
 import { activeOffers, presentOffer } from '../offers';
 import { presentProduct } from './queries';
 import type { ProductRow } from './tables';
@@ -13,9 +14,6 @@ import type { ProductRow } from './tables';
 /** The seller, the place on the shelf or else the name, and the product. */
 const catalogueCursor = z.tuple([id, z.union([wholeNumber(0), z.string().refine(isStorable)]), id]);
 type Key = z.output<typeof catalogueCursor>;
-
-/** The job that clears lapsed features may not have had its turn yet. */
-const ON_SHELF = sql`(featured_position is not null and coalesce(featured_ends_at > now(), true))`;
 
 /** The featured products and the others are each read in the order of an index. */
 async function readPart(
