@@ -1,15 +1,6 @@
 import * as z from 'zod';
 import { endpoint } from '../endpoint';
-import {
-  id,
-  idParams,
-  instant,
-  pageQuery,
-  pageSchema,
-  searchText,
-  text,
-  wholeNumber,
-} from '../fields';
+import { id, idParams, instant, pageQuery, pageSchema, searchText, text, wholeNumber } from '../fields';
 import { messageBody, messageSchema, threadDetailSchema, threadKind, threadSchema } from './records';
 
 export const threadFilter = z.enum(['all', 'unread', 'needs_reply', 'enquiries']);

@@ -1,6 +1,7 @@
 import type { QueuedReply } from '@seller-console/domain/inbox';
 import { create, type StoreApi, type UseBoundStore } from 'zustand';
 import { createJSONStorage, persist } from 'zustand/middleware';
+import { useShallow } from 'zustand/react/shallow';
 import { accountStorage } from '@/services/account-storage';
 import { onWrittenElsewhere } from './other-tabs';
 
@@ -41,6 +42,10 @@ function accountStore<State extends object>(name: string, empty: State): Account
 
 export const useOutbox = accountStore<{ replies: QueuedReply[] }>('outbox', { replies: [] });
 export const useDrafts = accountStore<{ drafts: Record<string, string> }>('drafts', { drafts: {} });
+
+export function useUnsentReplies(threadId: string): QueuedReply[] {
+  return useOutbox(useShallow(({ replies }) => replies.filter((reply) => reply.threadId === threadId)));
+}
 
 export const countUnsentReplies = (): number => useOutbox.getState().replies.length;
 

@@ -11,14 +11,18 @@ function onAppStateChange(handler: () => void): () => void {
   return () => subscription.remove();
 }
 
+/** Whether someone can see this screen: it is on top, and the app is in front. */
+export function useWatching(): boolean {
+  const inFront = useSyncExternalStore(onAppStateChange, () => AppState.currentState !== 'background');
+  return useIsFocused() && inFront;
+}
+
 /** Marks a thread read up to `visibleSeq`, and keeps its alerts quiet, but only while someone can see it. */
 export function useReading(
   { id: threadId, readSeq, lastSeq, unreadCount }: Thread,
   visibleSeq: number,
 ): void {
-  const focused = useIsFocused();
-  const inFront = useSyncExternalStore(onAppStateChange, () => AppState.currentState !== 'background');
-  const watching = focused && inFront;
+  const watching = useWatching();
   const connectionId = useConnectionId();
   // What was once read is not reported again, so a view that still shows it does not undo "mark unread".
   const reported = useRef(0);

@@ -1,0 +1,26 @@
+import { useLayoutEffect, useRef, type KeyboardEvent, type Ref } from 'react';
+import type { TextInput, TextInputProps } from 'react-native';
+
+/** Grows the box with its text and, where there is a real keyboard, sends on Enter. */
+export function useReplyInput(text: string, send: () => void): TextInputProps & { ref?: Ref<TextInput> } {
+  const ref = useRef<TextInput & HTMLTextAreaElement>(null);
+  useLayoutEffect(() => {
+    const box = ref.current;
+    if (!box) return;
+    box.style.height = 'auto';
+    if (text) box.style.height = `${box.scrollHeight + box.offsetHeight - box.clientHeight}px`;
+  }, [text]);
+
+  return {
+    ref,
+    numberOfLines: 1,
+    onKeyPress(event) {
+      const { key, shiftKey, nativeEvent, keyCode } = event as unknown as KeyboardEvent;
+      // Enter also confirms a word in an input method, which Safari reports only as code 229.
+      const composing = nativeEvent.isComposing || keyCode === 229;
+      if (key !== 'Enter' || shiftKey || composing || !matchMedia('(pointer: fine)').matches) return;
+      event.preventDefault();
+      send();
+    },
+  };
+}
