@@ -5,20 +5,23 @@ import sharp from 'sharp';
 const NAVY = '#151D4F';
 const ORANGE = '#F97316';
 
-/** A carton with its tape as a gap, so that it also reads in one colour. */
-function carton(x, y, colour) {
-  return `<path transform="translate(${x} ${y})" fill="${colour}"
-    d="M4 0h7v9.5a1.5 1.5 0 0 0 1.5 1.5h3a1.5 1.5 0 0 0 1.5-1.5V0h7a4 4 0 0 1 4 4v19a4 4 0 0 1-4 4H4a4 4 0 0 1-4-4V4a4 4 0 0 1 4-4z"/>`;
-}
+/** A carton cut out of a disc, so that it also reads in one colour. */
+const MARK = `
+  <mask id="carton">
+    <circle r="50" fill="white"/>
+    <path d="M0-25 22-12.5v25L0 25-22 12.5v-25z" stroke="black" stroke-width="6" stroke-linejoin="round"/>
+    <path d="M-27-15 0 0 27-15M0 0v30" fill="none" stroke="white" stroke-width="3.5"/>
+  </mask>
+  <circle r="50" fill="${ORANGE}" mask="url(#carton)"/>`;
 
-const STACK = carton(-14, -30, ORANGE) + carton(-29.5, 0, '#FFFFFF') + carton(1.5, 0, '#FFFFFF');
+const markAt = (scale) => `<g transform="scale(${scale})">${MARK}</g>`;
 const ground = (radius) => `<rect x="-50" y="-50" width="100" height="100" rx="${radius}" fill="${NAVY}"/>`;
 
 const PICTURES = [
-  { name: 'icon', size: 1024, drawing: ground(0) + STACK },
-  // Android crops this one to a circle of 61% of its width.
-  { name: 'adaptive-icon', size: 1024, drawing: `<g transform="scale(.68)">${STACK}</g>` },
-  { name: 'logo', size: 192, drawing: ground(24) + STACK },
+  { name: 'icon', size: 1024, drawing: ground(0) + markAt(0.76) },
+  // Android may crop this one to a circle of 61% of its width.
+  { name: 'adaptive-icon', size: 1024, drawing: markAt(0.52) },
+  { name: 'logo', size: 192, drawing: ground(24) + markAt(0.84) },
 ];
 
 for (const { name, size, drawing } of PICTURES) {

@@ -9,6 +9,7 @@ import { showRefusal } from '@/components/fields/Bound';
 import { ProfileFields } from '@/features/accounts';
 import { useAction } from '@/hooks/useAction';
 import { useApi } from '@/hooks/useApi';
+import { useLayout } from '@/hooks/useLayout';
 import { useLeaveGuard } from '@/hooks/useLeaveGuard';
 import { reloadAccount } from '@/services/session';
 import { useSeller } from '@/services/session-store';
@@ -16,6 +17,7 @@ import { toast } from '@/services/toast';
 
 export default function BusinessProfileScreen(): ReactElement {
   const { t } = useTranslation();
+  const { wide } = useLayout();
   const form = useForm<SellerProfile>({
     resolver: zodResolver(sellerProfile),
     values: useSeller(),
@@ -41,10 +43,10 @@ export default function BusinessProfileScreen(): ReactElement {
   return (
     <Screen
       title={t('settings.profile.title')}
-      icon="business-outline"
       body="form"
       footer={
         <Button
+          grow={!wide}
           label={t('common.save')}
           writes="owner"
           disabled={!isDirty}

@@ -132,7 +132,7 @@ export default function TeamScreen(): ReactElement {
   const owner = useIsOwner();
   const team = useApi(teamApi.get, {}, { enabled: owner });
   return (
-    <Screen title={t('settings.team.title')} icon="people-outline" body="form">
+    <Screen title={t('settings.team.title')} body="form">
       {owner ? (
         <>
           <InviteCard />
