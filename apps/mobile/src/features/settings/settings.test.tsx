@@ -1,7 +1,7 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
 import { authApi, sellerApi, teamApi } from '@seller-console/domain/accounts';
 import { productApi } from '@seller-console/domain/products';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
-import { accountStorage } from '@/services/account-storage';
 import { fakeSocket } from '../../../test/fake-socket';
 import { refuse, renderApp, serve, testAccount } from '../../../test/render-app';
 
@@ -71,7 +71,8 @@ test('signing out warns of an unsent reply, then wipes it', async () => {
     body: 'On its way',
     at: '2026-01-01T00:00:00.000Z',
   };
-  await accountStorage(userId).setItem('outbox', JSON.stringify({ state: { replies: [reply] }, version: 0 }));
+  const outbox = `account:${userId}:outbox`;
+  await AsyncStorage.setItem(outbox, JSON.stringify({ state: { replies: [reply] }, version: 0 }));
   fakeSocket.reachable = false;
   serve(authApi.logout, {});
   await renderApp('/settings');
@@ -79,5 +80,5 @@ test('signing out warns of an unsent reply, then wipes it', async () => {
   expect(await screen.findByText('1 reply has not been sent. Signing out deletes it.')).toBeOnTheScreen();
   await press('Sign out anyway');
   expect(await screen.findByText('Welcome back')).toBeOnTheScreen();
-  expect(await accountStorage(userId).getItem('outbox')).toBeNull();
+  await waitFor(async () => expect(await AsyncStorage.getItem(outbox)).toBeNull());
 });
