@@ -10,7 +10,7 @@ import { signIn, tokenDelivery } from '@/services/session';
 import { CodeSender } from './CodeSender';
 import { CodeField, EmailField, PasswordField } from './CredentialFields';
 import type { AddressProps } from './PasswordForm';
-import { FormFault, submitterOf } from './submitting';
+import { Submit, submitterOf } from './submitting';
 
 type Way = 'verify' | 'reset';
 
@@ -40,13 +40,7 @@ function AddressStep({
           />
         )}
       </Bound>
-      <FormFault control={form.control} />
-      <Button
-        kind="accent"
-        label={t('accounts.code.send')}
-        busy={form.formState.isSubmitting}
-        onPress={submit}
-      />
+      <Submit control={form.control} label={t('accounts.code.send')} onPress={submit} />
     </>
   );
 }
@@ -82,11 +76,9 @@ function CodeStep({ way, email }: { way: Way; email: string }): ReactElement {
           )}
         </Bound>
       )}
-      <FormFault control={form.control} />
-      <Button
-        kind="accent"
+      <Submit
+        control={form.control}
         label={t(resetting ? 'accounts.code.setPassword' : 'accounts.signIn')}
-        busy={form.formState.isSubmitting}
         onPress={submit}
       />
     </>

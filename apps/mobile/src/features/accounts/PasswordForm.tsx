@@ -4,12 +4,11 @@ import { useRef, type ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import type { TextInput } from 'react-native';
-import { Button } from '@/components';
 import { Bound } from '@/components/fields/Bound';
 import { api } from '@/services/api';
 import { signIn, tokenDelivery } from '@/services/session';
 import { EmailField, PasswordField } from './CredentialFields';
-import { FormFault, submitterOf } from './submitting';
+import { Submit, submitterOf } from './submitting';
 
 /** The address is kept above the forms, so that it survives a change of mind. */
 export interface AddressProps {
@@ -57,11 +56,9 @@ export function PasswordForm({
           />
         )}
       </Bound>
-      <FormFault control={form.control} />
-      <Button
-        kind="accent"
+      <Submit
+        control={form.control}
         label={t(creating ? 'accounts.create' : 'accounts.signIn')}
-        busy={form.formState.isSubmitting}
         onPress={submit}
       />
     </>

@@ -1,11 +1,11 @@
 import { Refusal } from '@seller-console/domain';
 import type { ReactElement } from 'react';
 import { useFormState, type Control, type FieldValues, type UseFormReturn } from 'react-hook-form';
-import { Notice } from '@/components';
+import { Button, Notice } from '@/components';
 import { showRefusal } from '@/components/fields/Bound';
 import { messageOf } from '@/services/i18n';
 
-/** Validates, then runs `work`. A failure goes beside its fields or, if it names none, to `FormFault`. */
+/** Validates, then runs `work`. A failure goes beside its fields or, if it names none, to `Submit`. */
 export function submitterOf<Values extends FieldValues, Output>(
   form: UseFormReturn<Values, unknown, Output>,
   work: (values: Output) => Promise<unknown>,
@@ -19,11 +19,18 @@ export function submitterOf<Values extends FieldValues, Output>(
   return async () => void (await submit());
 }
 
-export function FormFault<Values extends FieldValues, Output>({
-  control,
-}: {
+/** The form's main button, under the reason for its last failure. */
+export function Submit<Values extends FieldValues, Output>(props: {
   control: Control<Values, unknown, Output>;
-}): ReactElement | null {
-  const message = useFormState({ control }).errors.root?.message;
-  return message ? <Notice tone="red" icon="alert-circle-outline" message={message} /> : null;
+  label: string;
+  onPress(): unknown;
+}): ReactElement {
+  const { control, label, onPress } = props;
+  const { errors, isSubmitting } = useFormState({ control });
+  return (
+    <>
+      {errors.root && <Notice tone="red" icon="alert-circle-outline" message={errors.root.message} />}
+      <Button kind="accent" label={label} busy={isSubmitting} onPress={onPress} />
+    </>
+  );
 }
