@@ -21,6 +21,7 @@ const MARKS: Record<ReturnStep, { name: IconName; tone: ToneName }> = {
 export function NextStepCard({ item }: { item: ReturnDetail }): ReactElement {
   const { t } = useTranslation();
   const { money, since } = useFormat();
+  const error = item.status === 'ended' ? null : item.refunds.at(-1)?.error;
   const hints: Record<ReturnStep, string> = {
     decide: t('returns.stepHint.decide', { time: since(item.createdAt) }),
     receive: t('returns.stepHint.receive'),
@@ -39,8 +40,8 @@ export function NextStepCard({ item }: { item: ReturnDetail }): ReactElement {
             <Text variant="heading">{t(`returns.step.${item.nextStep}`)}</Text>
             <ReturnPill status={item.status} />
           </Row>
-          <Text variant="caption" numberOfLines={2}>
-            {hints[item.nextStep]}
+          <Text variant="caption" ink={error ? 'red' : 'muted'} numberOfLines={2}>
+            {error ? t('returns.stepHint.failed', { error }) : hints[item.nextStep]}
           </Text>
         </Column>
       </Row>
@@ -49,7 +50,7 @@ export function NextStepCard({ item }: { item: ReturnDetail }): ReactElement {
 }
 
 /** What the return allows, with its next step last. */
-export function actionsOf(item: ReturnDetail): ReturnAction[] {
+function actionsOf(item: ReturnDetail): ReturnAction[] {
   const allowed: Record<ReturnAction, boolean> = {
     end: item.canEnd,
     refund: item.canRefund,
@@ -57,6 +58,15 @@ export function actionsOf(item: ReturnDetail): ReturnAction[] {
     approve: statusAfter('approved', item) !== null,
   };
   return (Object.keys(allowed) as ReturnAction[]).filter((action) => allowed[action]);
+}
+
+/** Once this return needs nothing from the seller for now. */
+function offersNext({ nextStep }: ReturnDetail): boolean {
+  return nextStep !== 'decide' && nextStep !== 'refund';
+}
+
+export function hasActions(item: ReturnDetail): boolean {
+  return actionsOf(item).length > 0 || (offersNext(item) && item.nextWaitingId !== null);
 }
 
 export function ReturnActions({
@@ -77,7 +87,7 @@ export function ReturnActions({
   const isNext = (action: ReturnAction): boolean => action === nextStep || action === 'approve';
   return (
     <>
-      {status !== 'requested' && nextWaitingId && (
+      {offersNext(item) && nextWaitingId && (
         <Button
           kind="accent"
           icon="arrow-forward"

@@ -12,7 +12,7 @@ export function OrderReturns({ orderId }: { orderId: string }): ReactElement | n
   const list = useApiList(returnApi.ofOrder, { params: { id: orderId } });
   if (list.items.length === 0) return null;
   return (
-    <Card title={t('returns.ofOrder')} icon="return-down-back-outline" tone="red">
+    <Card title={t('returns.ofOrder')} icon="arrow-undo-outline" tone="red">
       {list.items.map((item, index) => (
         <Column key={item.id} gap="sm">
           {index > 0 && <Divider />}

@@ -15,6 +15,7 @@ import { Bound, showRefusal } from '@/components/fields/Bound';
 import { useAction } from '@/hooks/useAction';
 import { useApi } from '@/hooks/useApi';
 import { useFormat } from '@/hooks/useFormat';
+import { useLeaveGuard } from '@/hooks/useLeaveGuard';
 import { useIsOwner } from '@/hooks/usePermissions';
 import { useSeller } from '@/services/session-store';
 import { toast } from '@/services/toast';
@@ -48,6 +49,7 @@ function SettingsForm({ settings }: { settings: RefundSettings }): ReactElement 
     values: toForm(settings),
     resetOptions: { keepDirtyValues: true },
   });
+  useLeaveGuard(form.formState.isDirty);
   const update = useAction(refundSettingsApi.update, {
     onSuccess(saved) {
       form.reset(toForm(saved), { keepDirtyValues: false });
@@ -71,7 +73,7 @@ function SettingsForm({ settings }: { settings: RefundSettings }): ReactElement 
   return (
     <>
       {!owner && <Notice message={t('returns.settings.ownerOnly')} />}
-      <Card title={t('returns.settings.returns')} icon="return-down-back-outline" tone="red">
+      <Card title={t('returns.settings.returns')} icon="arrow-undo-outline" tone="red">
         <Bound control={form.control} name="returnWindowDays">
           {(field) => (
             <QuantityField

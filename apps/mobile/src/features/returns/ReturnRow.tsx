@@ -46,7 +46,7 @@ export function ReturnRow({ item, selection }: ReturnRowProps): ReactElement {
         <Row gap="md">
           <MediaImage id={item.photoIds[0] ?? item.productImageId} size={48} />
           <Column gap="none" grow>
-            <Text variant="strong" numberOfLines={1}>
+            <Text variant="strong" numberOfLines={2}>
               {t('returns.goods', { qty: format.number(item.qty), name: item.productName })}
             </Text>
             <Text variant="caption" numberOfLines={1}>

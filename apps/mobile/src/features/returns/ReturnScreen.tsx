@@ -8,7 +8,7 @@ import { useParams } from '@/services/navigation';
 import { ApproveSheet } from './ApproveSheet';
 import { EndSheet } from './EndSheet';
 import { HistoryCards } from './HistoryCards';
-import { actionsOf, NextStepCard, ReturnActions, type ReturnAction } from './NextStep';
+import { hasActions, NextStepCard, ReturnActions, type ReturnAction } from './NextStep';
 import { ReceiveSheet } from './ReceiveSheet';
 import { RefundSheet } from './RefundSheet';
 import { ConditionCard, GoodsCard, MoneyCard, OrderCard } from './ReturnCards';
@@ -19,7 +19,6 @@ function ReturnView({ item }: { item: ReturnDetail }): ReactElement {
   const { desktop } = useLayout();
   const [action, setAction] = useState<ReturnAction | null>(null);
   const close = (): void => setAction(null);
-  const hasFooter = actionsOf(item).length > 0 || item.nextWaitingId !== null;
 
   const request = (
     <>
@@ -40,7 +39,7 @@ function ReturnView({ item }: { item: ReturnDetail }): ReactElement {
       title={t('returns.named', { number: item.number })}
       subtitle={item.buyerCompany}
       overlap={<NextStepCard item={item} />}
-      footer={hasFooter && <ReturnActions item={item} onAction={setAction} />}
+      footer={hasActions(item) && <ReturnActions item={item} onAction={setAction} />}
     >
       {desktop ? (
         <Row gap="md" align="flex-start">

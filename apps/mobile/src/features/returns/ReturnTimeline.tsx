@@ -6,7 +6,7 @@ import type { ToneName } from '@/constants/theme';
 import { useFormat } from '@/hooks/useFormat';
 
 const MARKS: Record<ReturnTimelineEntry['event'], { name: IconName; tone: ToneName }> = {
-  requested: { name: 'return-down-back', tone: 'blue' },
+  requested: { name: 'arrow-undo', tone: 'blue' },
   approved: { name: 'checkmark', tone: 'orange' },
   ended: { name: 'close', tone: 'red' },
   received: { name: 'cube-outline', tone: 'purple' },

@@ -51,7 +51,7 @@ export default function ReturnsScreen(): ReactElement {
     />
   ) : (
     <EmptyState
-      icon="return-down-back-outline"
+      icon="arrow-undo-outline"
       title={t(`returns.list.empty.${segment}`)}
       hint={t('returns.list.emptyHint')}
     />
@@ -62,7 +62,7 @@ export default function ReturnsScreen(): ReactElement {
       title={t('returns.title')}
       subtitle={t('returns.subtitle')}
       level="section"
-      icon="return-down-back-outline"
+      icon="arrow-undo-outline"
       body="fill"
       actions={
         <IconButton
