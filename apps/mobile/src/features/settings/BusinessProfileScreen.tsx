@@ -10,7 +10,7 @@ import { ProfileFields } from '@/features/accounts';
 import { useAction } from '@/hooks/useAction';
 import { useApi } from '@/hooks/useApi';
 import { useLayout } from '@/hooks/useLayout';
-import { useLeaveGuard } from '@/hooks/useLeaveGuard';
+import { useUnsavedChanges } from '@/hooks/useUnsavedChanges';
 import { reloadAccount } from '@/services/session';
 import { useSeller } from '@/services/session-store';
 import { toast } from '@/services/toast';
@@ -24,7 +24,7 @@ export default function BusinessProfileScreen(): ReactElement {
     resetOptions: { keepDirtyValues: true },
   });
   const { isDirty, dirtyFields } = form.formState;
-  useLeaveGuard(isDirty);
+  useUnsavedChanges(isDirty);
   const counts = useApi(productApi.counts, {}).data;
   const save = useAction(sellerApi.update, {
     onError: (error) => showRefusal(form, error),
