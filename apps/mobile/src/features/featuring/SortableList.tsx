@@ -7,7 +7,7 @@ import { placeAfterDrag, stepAside } from './drag-geometry';
 
 /** Holding a row this near the window's top or bottom scrolls the list. */
 const EDGE = { top: 150, bottom: 70 };
-const SCROLL_STEP = 12;
+const SCROLL_POINTS_PER_MS = 0.8;
 const FRAME_MS = 16;
 
 interface HandleEvents {
@@ -75,10 +75,11 @@ export function SortableList<Item extends { id: string }>(props: SortableListPro
   const dragging = drag !== null;
   useEffect(() => {
     if (!dragging) return;
+    let lastFrame = Date.now();
     const timer = setInterval(() => {
-      const { edge } = gesture.current;
-      if (edge)
-        scroller.current?.scrollTo({ y: Math.max(0, scrollY.current + edge * SCROLL_STEP), animated: false });
+      const step = gesture.current.edge * (Date.now() - lastFrame) * SCROLL_POINTS_PER_MS;
+      lastFrame = Date.now();
+      if (step) scroller.current?.scrollTo({ y: Math.max(0, scrollY.current + step), animated: false });
     }, FRAME_MS);
     return () => clearInterval(timer);
   }, [dragging]);
