@@ -15,7 +15,7 @@ import { Bound, showRefusal } from '@/components/fields/Bound';
 import { useAction } from '@/hooks/useAction';
 import { useApi } from '@/hooks/useApi';
 import { useFormat } from '@/hooks/useFormat';
-import { useLeaveGuard } from '@/hooks/useLeaveGuard';
+import { useUnsavedChanges } from '@/hooks/useUnsavedChanges';
 import { useIsOwner } from '@/hooks/usePermissions';
 import { useSeller } from '@/services/session-store';
 import { toast } from '@/services/toast';
@@ -49,7 +49,7 @@ function SettingsForm({ settings }: { settings: RefundSettings }): ReactElement 
     values: toForm(settings),
     resetOptions: { keepDirtyValues: true },
   });
-  useLeaveGuard(form.formState.isDirty);
+  useUnsavedChanges(form.formState.isDirty);
   const update = useAction(refundSettingsApi.update, {
     onSuccess(saved) {
       form.reset(toForm(saved), { keepDirtyValues: false });
