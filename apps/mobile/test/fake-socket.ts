@@ -4,6 +4,7 @@ const incoming = new EventEmitter().setMaxListeners(0);
 
 /** Stands in for the Socket.IO connection in screen tests; the journeys use the real one. */
 export const fakeSocket = {
+  id: 'connection',
   connected: false,
   active: true,
   /** While false, connecting gets nowhere. */

@@ -8,6 +8,7 @@ import { Bound, showRefusal } from '@/components/fields/Bound';
 import { size } from '@/constants/theme';
 import { useAction } from '@/hooks/useAction';
 import { useApi } from '@/hooks/useApi';
+import { mayDiscard } from '@/hooks/useUnsavedChanges';
 
 function SavedReplyEditor({ reply, onDone }: { reply: Partial<SavedReply>; onDone(): void }): ReactElement {
   const { t } = useTranslation();
@@ -32,9 +33,7 @@ function SavedReplyEditor({ reply, onDone }: { reply: Partial<SavedReply>; onDon
   }
 
   async function close(): Promise<void> {
-    const question = { title: t('common.discard.title'), message: t('common.discard.message') };
-    const labels = { confirmLabel: t('common.discard.confirm'), cancelLabel: t('common.discard.keep') };
-    if (!isDirty || (await confirm({ ...question, ...labels, danger: true }))) onDone();
+    if (!isDirty || (await mayDiscard())) onDone();
   }
 
   const buttons = (
