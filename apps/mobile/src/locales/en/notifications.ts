@@ -22,7 +22,7 @@ export const notifications = {
     message: 'A buyer writes to you',
     order: 'An order is placed or changed',
     low_stock: 'A product runs low or runs out',
-    return: 'A return is requested or a refund settles',
+    return: 'A return is requested or a refund fails',
     payout: 'A payout is scheduled, paid or fails',
   },
   groups: {
