@@ -155,3 +155,22 @@ test("the browser's Back asks about unsaved changes, and deleting a product with
   await page.getByRole('radio', { name: 'Archived (1)' }).click();
   await expect(shown(page, 'Apron')).toBeVisible();
 });
+
+test('a picture that is refused an expired token is asked for again with a fresh one', async () => {
+  const seller = await app.newSeller();
+  const bytes = await sharp({ create: { width: 90, height: 90, channels: 3, background: 'teal' } })
+    .png()
+    .toBuffer();
+  const { ids } = await seller.api(mediaApi.upload, { files: [{ name: 'mug.png', bytes }] });
+  const { id } = await seller.product({ imageIds: ids });
+  const page = await app.open(seller, `/products/${id}`);
+  await button(page, 'View photo 1').waitFor();
+  let expired: string | undefined;
+  await page.route(/size=full/, (route) => {
+    const { authorization } = route.request().headers();
+    expired ??= authorization;
+    return authorization === expired ? route.fulfill({ status: 401 }) : route.continue();
+  });
+  await button(page, 'View photo 1').click();
+  await expect(page.getByRole('img', { name: 'Photo 1' })).toHaveJSProperty('naturalWidth', 90);
+});

@@ -29,13 +29,15 @@ export function OfferCard({ offer }: { offer: Offer }): ReactElement {
       <Row gap="md" align="flex-start">
         <IconTile name="pricetags-outline" tone={TONES[phase]} />
         <Column gap="none" grow>
-          <Text variant="heading">{title}</Text>
+          <Row wrap justify="space-between">
+            <Text variant="heading">{title}</Text>{' '}
+            <Pill label={t(`offers.phase.${phase}`)} tone={TONES[phase]} />
+          </Row>
           <Text>{from}</Text>
           <Text variant="caption">
             {t('offers.dates', { from: format.date(offer.startsAt), to: format.date(offer.endsAt) })}
           </Text>
         </Column>
-        <Pill label={t(`offers.phase.${phase}`)} tone={TONES[phase]} />
       </Row>
       {phase !== 'ended' && (
         <Row>

@@ -1,6 +1,7 @@
 import { offerApi, type Offer } from '@seller-console/domain/offers';
 import { productApi } from '@seller-console/domain/products';
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
+import { press, typeInto } from '../../../test/gestures';
 import { testProduct } from '../../../test/products';
 import { renderApp, serve } from '../../../test/render-app';
 
@@ -26,10 +27,6 @@ const offer: Offer = {
   unitPrice: '90.00',
 };
 
-const type = async (label: string, text: string) =>
-  fireEvent.changeText(await screen.findByLabelText(label), text);
-const press = async (name: string | RegExp) => fireEvent.press(await screen.findByRole('button', { name }));
-
 async function openOffers(items: Offer[]): Promise<void> {
   serve(productApi.get, product);
   serve(offerApi.list, () => ({ items, nextCursor: null }));
@@ -41,16 +38,16 @@ test('check 8: an end date before the start date shows the error, and nothing is
   const created = serve(offerApi.create, () => (stored.push(offer), offer));
   await openOffers(stored);
   await press('New offer');
-  await type('Discount (%)', '10');
-  await type('Minimum quantity', '11');
-  await type('Start date', terms.startsAt);
-  await type('End date', '2026-03-09');
+  await typeInto('Discount (%)', '10');
+  await typeInto('Minimum quantity', '11');
+  await typeInto('Start date', terms.startsAt);
+  await typeInto('End date', '2026-03-09');
   expect(screen.getByText('$90.00')).toBeTruthy();
   await press('Save offer');
   await screen.findByText('The end date must be after the start date.');
   expect(created).toEqual([]);
 
-  await type('End date', terms.endsAt);
+  await typeInto('End date', terms.endsAt);
   await press('Save offer');
   await screen.findByText('10% off');
   expect(created.map(({ body }) => body)).toEqual([terms]);

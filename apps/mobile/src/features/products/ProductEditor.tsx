@@ -63,18 +63,17 @@ export function ProductEditor({ product }: { product?: Product }): ReactElement 
     disabled: uploading || form.formState.isSubmitting || (!withStatus && product !== undefined && !unsaved),
     onPress: form.handleSubmit((values) => save(values, withStatus), pointAtFaults),
   });
+  const saveButton = {
+    label: t(status === 'draft' ? 'products.editor.saveDraft' : 'common.save'),
+    ...submit(false),
+  };
+  const statusButton = { label: t(`products.editor.${change}`), ...submit(true) };
+  const [lesser, main] = change === 'publish' ? [saveButton, statusButton] : [statusButton, saveButton];
+  // Keyed, so that a button never changes its meaning while it has the focus.
   const footer = (
     <>
-      <Button
-        kind={change === 'publish' ? 'outline' : 'primary'}
-        label={t(status === 'draft' ? 'products.editor.saveDraft' : 'common.save')}
-        {...submit(false)}
-      />
-      <Button
-        kind={change === 'publish' ? 'primary' : 'outline'}
-        label={t(`products.editor.${change}`)}
-        {...submit(true)}
-      />
+      <Button key={lesser.label} kind="outline" {...lesser} />
+      <Button key={main.label} {...main} />
     </>
   );
 

@@ -31,7 +31,9 @@ function StackedFacts({ product }: RowProps): ReactElement {
           <Text variant="caption" numberOfLines={1} style={useStyles().shrinks}>
             {product.sku}
           </Text>
-          <StatusPill status={product.status} />
+          <View>
+            <StatusPill status={product.status} />
+          </View>
         </Row>
         <Row wrap style={useStyles().tight}>
           <Text variant="heading" ink="navy">

@@ -37,22 +37,24 @@ function HeaderActions(): ReactElement {
 
 function Shortcuts(): ReactElement {
   const { t } = useTranslation();
+  const { desktop } = useLayout();
+  const link = { kind: 'plain', style: { paddingHorizontal: 0 } } as const;
   return (
-    <Row wrap gap="none" justify="space-between">
+    <Row wrap gap={desktop ? 'lg' : 'xs'} justify="space-around">
       <Button
-        kind="plain"
+        {...link}
         icon="star-outline"
         label={t('common.nav.Featured')}
         onPress={() => open('Featured')}
       />
       <Button
-        kind="plain"
+        {...link}
         icon="layers-outline"
         label={t('common.nav.Inventory')}
         onPress={() => open('Inventory')}
       />
       <Button
-        kind="plain"
+        {...link}
         icon="cloud-upload-outline"
         label={t('products.import')}
         writes="owner"

@@ -2,13 +2,11 @@ import { movementApi, type StockMovement } from '@seller-console/domain/inventor
 import { categoryApi, productApi } from '@seller-console/domain/products';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { fakeSocket } from '../../../test/fake-socket';
+import { press, typeInto } from '../../../test/gestures';
 import { KITCHEN, testProduct } from '../../../test/products';
 import { refuse, renderApp, serve, testAccount } from '../../../test/render-app';
 
 const mug = testProduct();
-const type = async (label: string, text: string) =>
-  fireEvent.changeText(await screen.findByLabelText(label), text);
-const press = async (name: string) => fireEvent.press(await screen.findByRole('button', { name }));
 
 beforeEach(() => void serve(categoryApi.list, { items: [KITCHEN], nextCursor: null }));
 
@@ -30,7 +28,7 @@ test('the list shows price and stock, and asks the server for the search and the
   await screen.findByText('Low: 4');
   expect(screen.getByText('$12.50')).toBeTruthy();
   fireEvent.press(await screen.findByText('Paused (2)'));
-  await type('Search name or SKU', 'mug');
+  await typeInto('Search name or SKU', 'mug');
   await waitFor(() => expect(lists.at(-1)?.query).toEqual({ q: 'mug', status: 'paused' }));
 });
 
@@ -40,9 +38,9 @@ test('check 2: publishing under review is refused with "Awaiting approval", and 
   serve(productApi.get, draft);
   serve(productApi.publish, refuse(403, { code: 'awaiting_approval', message: 'Awaiting approval' }));
   await renderApp('/products/new', testAccount({ status: 'pending_review', categoryFocusId: KITCHEN.id }));
-  await type('Name', 'Enamel mug');
-  await type('SKU', 'MUG-1');
-  await type('Unit price (USD)', '12.5');
+  await typeInto('Name', 'Enamel mug');
+  await typeInto('SKU', 'MUG-1');
+  await typeInto('Unit price (USD)', '12.5');
   await press('Publish');
   await screen.findByText('Awaiting approval');
   await screen.findByText('Draft');
@@ -57,16 +55,16 @@ test('faults show beside their fields, whether the app or the server finds them'
     refuse(400, { code: 'sku_taken', message, fields: { sku: message } }),
   );
   await renderApp(`/products/${mug.id}`);
-  await type('Name', 'ab');
-  await type('Unit price (USD)', '0');
+  await typeInto('Name', 'ab');
+  await typeInto('Unit price (USD)', '0');
   await press('Save');
   await screen.findByText('Enter at least 3 characters.');
   expect(screen.getByText('The price must be more than 0.')).toBeTruthy();
   expect(updates).toEqual([]);
 
-  await type('Name', mug.name);
-  await type('Unit price (USD)', '12.50');
-  await type('SKU', 'TAKEN');
+  await typeInto('Name', mug.name);
+  await typeInto('Unit price (USD)', '12.50');
+  await typeInto('SKU', 'TAKEN');
   await press('Save');
   await screen.findByText(message);
   expect(updates.map(({ body }) => body)).toEqual([{ sku: 'TAKEN' }]);
@@ -78,7 +76,7 @@ describe('when a sale takes the stock from 10 to 6 while the editor is open', ()
     const updates = serve(productApi.update, { ...mug, stock: 6 });
     const movements = serve(movementApi.create, { stockAfter: 11 } as StockMovement);
     await renderApp(`/products/${mug.id}`);
-    await type(label, text);
+    await typeInto(label, text);
     serve(productApi.get, { ...mug, stock: 6, description: 'Changed elsewhere' });
     act(() => fakeSocket.receive('data:changed', { topics: ['stock'] }));
     await screen.findByDisplayValue('Changed elsewhere');
@@ -99,7 +97,7 @@ describe('when a sale takes the stock from 10 to 6 while the editor is open', ()
 test('leaving with unsaved changes asks first', async () => {
   serve(productApi.get, mug);
   await renderApp(`/products/${mug.id}`);
-  await type('Name', 'Half-typed');
+  await typeInto('Name', 'Half-typed');
   await press('Back');
   await press('Keep editing');
   expect(screen.getByDisplayValue('Half-typed')).toBeTruthy();
