@@ -3,7 +3,7 @@ import type { MarketplaceEventType } from '@seller-console/domain/events';
 import { sql } from 'kysely';
 import { transact, type Transaction } from './database/transaction';
 import { sellerRoom } from './live';
-import { SELLER_CONTEXT, type SellerContext, type SellerScope } from './seller-scope';
+import { sellerById, type SellerContext, type SellerScope } from './seller-scope';
 import type { Services } from './services';
 import { addToTotals, type TotalName } from './totals';
 
@@ -68,18 +68,20 @@ export function transactForSeller<Result>(
   return transact(services.pool, (transaction) => actForSeller(services, transaction, who, work));
 }
 
-/** Holds the seller's currency and time zone still until the commit. Changing them locks `for update`. */
+/**
+ * Holds the seller's currency and time zone still until the commit. Changing them takes `lockFor(tx, 'profile')`.
+ * It is no row lock, because foreign keys lock the seller's row at any point, outside the lock order.
+ */
 export async function pinSeller(tx: SellerTransaction): Promise<void> {
-  tx.seller = await tx.db
-    .selectFrom('sellers')
-    .select(SELLER_CONTEXT)
-    .where('id', '=', tx.seller.id)
-    .forKeyShare()
-    .executeTakeFirstOrThrow();
+  const { db, seller } = tx;
+  [, tx.seller] = await Promise.all([
+    sql`select pg_advisory_xact_lock_shared(hashtextextended(${`profile:${seller.id}`}, 0))`.execute(db),
+    sellerById(db, seller.id),
+  ]);
 }
 
 /** Makes one seller's transactions take turns at something that is no single row. */
-export async function lockFor(tx: SellerTransaction, subject: 'shelf'): Promise<void> {
+export async function lockFor(tx: SellerTransaction, subject: 'profile' | 'shelf'): Promise<void> {
   await sql`select pg_advisory_xact_lock(hashtextextended(${`${subject}:${tx.seller.id}`}, 0))`.execute(
     tx.db,
   );

@@ -10,7 +10,7 @@ import type { Selectable } from 'kysely';
 import { violates, type Db } from '../../platform/database/connection';
 import type { Identity } from '../../platform/identity';
 import type { SellerScope } from '../../platform/seller-scope';
-import type { SellerTransaction } from '../../platform/seller-transaction';
+import { lockFor, type SellerTransaction } from '../../platform/seller-transaction';
 import { packedTimeZone } from '../../platform/time-zones';
 import { moveFeatureEnds } from '../featuring';
 import { regroupSales } from '../statistics';
@@ -110,14 +110,8 @@ export async function updateSeller(
   { payoutAccountRef, ...changes }: Omit<SellerChanges, 'password' | 'code'>,
 ): Promise<Seller> {
   // Waits for everything that pinned the currency and the zone, and holds back what comes next.
-  const before = presentSeller(
-    await tx.db
-      .selectFrom('sellers')
-      .selectAll()
-      .where('id', '=', tx.seller.id)
-      .forUpdate()
-      .executeTakeFirstOrThrow(),
-  );
+  await lockFor(tx, 'profile');
+  const before = await getSellerInFull(tx);
   const after = { ...before, ...changes };
   checkTimeZone(after.timeZone);
   if (after.currency !== before.currency) await checkCurrencyIsFree(tx);
