@@ -22,6 +22,8 @@ export const userRoom = (userId: string): string => `user:${userId}`;
 export const sessionRoom = (sessionId: string): string => `session:${sessionId}`;
 
 const CHANGE_WINDOW_MS = 100;
+/** Node fires a longer timer at once. */
+const LONGEST_TIMER_MS = 2 ** 31 - 1;
 
 /** Sends the first change at once and gathers those that follow, so a burst of writes is a few events. */
 function changeNotifier(send: (sellerId: string, change: DataChanged) => void): Live['changed'] {
@@ -78,7 +80,7 @@ export function openLive(options: {
   io.on('connection', (socket) => {
     const { userId, sessionId, seller, expiresAt } = socket.data.identity;
     void socket.join([userRoom(userId), sessionRoom(sessionId), ...(seller ? [sellerRoom(seller.id)] : [])]);
-    const expiry = setTimeout(() => socket.disconnect(), expiresAt - Date.now());
+    const expiry = setTimeout(() => socket.disconnect(), Math.min(expiresAt - Date.now(), LONGEST_TIMER_MS));
     socket.on('disconnect', () => clearTimeout(expiry));
   });
 

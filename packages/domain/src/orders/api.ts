@@ -20,13 +20,20 @@ export const MAX_ORDER_LINES = 5000;
 
 const nonNegative = decimal.regex(/^\d/, 'This cannot be negative.');
 
+/** A number or a decimal string. Blank is no position, where coercion would make it 0. */
+function degrees(most: number) {
+  const blank = z.literal('').transform(() => null);
+  const written = z.union([z.number(), decimal.transform(Number), blank], 'Give degrees, such as 48.85.');
+  return written.pipe(z.number().min(-most).max(most).nullable()).nullish();
+}
+
 export const newOrder = z.object({
   sellerId: id,
   ref: text(1, 100),
   buyerCompany: text(1, 200),
   buyerCountry: country,
-  buyerLat: z.coerce.number<number | string>().min(-90).max(90).nullish(),
-  buyerLng: z.coerce.number<number | string>().min(-180).max(180).nullish(),
+  buyerLat: degrees(90),
+  buyerLng: degrees(180),
   address: text(0, 1000).nullish(),
   paymentRef: text(1, 200),
   placedAt: instant.optional(),

@@ -1,7 +1,8 @@
-import { parseInput, unauthorized } from '@seller-console/domain';
+import { unauthorized } from '@seller-console/domain';
 import { CLIENT_EVENTS } from '@seller-console/domain/inbox';
 import type { Acknowledgement, AnswerOf, ClientEvent, PayloadOf } from '@seller-console/domain/inbox';
 import { toRefusal } from '../../platform/http/errors';
+import { parseBody } from '../../platform/http/input';
 import { authorize } from '../../platform/identity';
 import type { LiveSocket } from '../../platform/live';
 import type { SellerScope } from '../../platform/seller-scope';
@@ -55,7 +56,7 @@ async function answer<Event extends ClientEvent>(
       scope: { db: services.db, seller },
       write: (work) => transactForSeller(services, { seller, actor: email }, work),
     };
-    return await HANDLERS[event](caller, parseInput(payload, input ?? {}) as PayloadOf<Event>);
+    return await HANDLERS[event](caller, parseBody(payload, input) as PayloadOf<Event>);
   } catch (error) {
     const refusal = toRefusal(error, services.log);
     return { error: { ...refusal.toJSON(), status: refusal.status } };

@@ -9,7 +9,7 @@ import { pauseProduct, publishProduct, removeProduct, restoreProduct } from './t
 
 export const productsArea: Area = {
   routes(router, services) {
-    router.handle(categoryApi.list, () => listCategories(services.db));
+    router.handle(categoryApi.list, ({ query }) => listCategories(services.db, query));
     router.handle(categoryApi.create, (call) =>
       call.transact(({ db }) => ensureCategory(db, call.body.name)),
     );

@@ -6,6 +6,7 @@ import type { SellerContext, SellerScope } from '../seller-scope';
 import { actForSeller, MARKETPLACE_ACTOR, type SellerTransaction } from '../seller-transaction';
 import type { Services } from '../services';
 import { fingerprintOf, once, readIdempotencyKey, type KeyedRequest } from './idempotency';
+import { parseBody, withoutBlanks } from './input';
 import type { UploadedFile } from './uploads';
 
 /** One validated, authorized request. It makes at most one transaction, which its Idempotency-Key covers. */
@@ -24,8 +25,10 @@ export class Call<E extends Endpoint = Endpoint> {
   ) {
     const { params, query } = endpoint;
     this.params = (params && parseInput(params, request.params)) as Received<E, 'params'>;
-    this.query = (query && parseInput(query, request.query)) as Received<E, 'query'>;
-    this.body = (endpoint.body && parseInput(endpoint.body, body ?? {})) as Received<E, 'body'>;
+    // Only for reads: a write with a bare `?dryRun` is refused, not carried out.
+    const asked = endpoint.method === 'GET' ? withoutBlanks(request.query) : request.query;
+    this.query = (query && parseInput(query, asked)) as Received<E, 'query'>;
+    this.body = (endpoint.body && parseBody(endpoint.body, body)) as Received<E, 'body'>;
   }
 
   get identity(): Identity {

@@ -1,5 +1,6 @@
 import { invalidField, Refusal, type Endpoint } from '@seller-console/domain';
 import type { FastifyRequest } from 'fastify';
+import { withoutBlanks } from './input';
 
 export interface UploadedFile {
   name: string;
@@ -25,5 +26,5 @@ export async function readUpload(
     throw new Refusal(413, { code: 'too_large', message });
   }
   if (files.length === 0) throw missing();
-  return { files, fields: Object.fromEntries(fields) };
+  return { files, fields: withoutBlanks(Object.fromEntries(fields)) };
 }
