@@ -1,4 +1,3 @@
-import { Image } from 'expo-image';
 import { useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Modal, StyleSheet } from 'react-native';
@@ -7,7 +6,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { IconButton, Row, Text } from '@/components';
 import { space } from '@/constants/theme';
 import { useTheme } from '@/hooks/useTheme';
-import { useMediaSource } from './useMediaSource';
+import { PrivateImage } from './PrivateImage';
 
 export interface GalleryProps {
   ids: readonly string[];
@@ -18,8 +17,9 @@ export interface GalleryProps {
 function Photo({ item, index, setImageDimensions }: RenderItemInfo<string>): ReactElement {
   const { t } = useTranslation();
   return (
-    <Image
-      {...useMediaSource(item, 'full')}
+    <PrivateImage
+      id={item}
+      size="full"
       accessibilityLabel={t('media.photo', { number: index + 1 })}
       contentFit="contain"
       draggable={false}

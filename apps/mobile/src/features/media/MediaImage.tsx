@@ -1,11 +1,10 @@
 import type { MediaSize } from '@seller-console/domain/media';
-import { Image } from 'expo-image';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Icon } from '@/components';
 import { radius } from '@/constants/theme';
 import { themedStyles } from '@/hooks/useTheme';
-import { useMediaSource } from './useMediaSource';
+import { PrivateImage } from './PrivateImage';
 
 function Placeholder({ size }: { size: number }): ReactElement {
   return <Icon name="image-outline" size={Math.min(32, Math.round(size * 0.42))} />;
@@ -16,8 +15,9 @@ function Picture({ id, size, rendition }: { id: string; size: number; rendition:
   return (
     <>
       {!loaded && <Placeholder size={size} />}
-      <Image
-        {...useMediaSource(id, rendition)}
+      <PrivateImage
+        id={id}
+        size={rendition}
         accessibilityLabel=""
         onLoad={() => setLoaded(true)}
         style={StyleSheet.absoluteFill}

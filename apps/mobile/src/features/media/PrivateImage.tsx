@@ -1,7 +1,7 @@
 import { requestPath } from '@seller-console/domain';
 import { mediaApi, type MediaSize } from '@seller-console/domain/media';
-import { Image, type ImageSource } from 'expo-image';
-import { useEffect, useMemo, useState } from 'react';
+import { Image, type ImageProps } from 'expo-image';
+import { useEffect, useMemo, useState, type ReactElement } from 'react';
 import { useOnline } from '@/services/connectivity';
 import { SERVER_ORIGIN } from '@/services/server-address';
 import { useSession } from '@/services/session-store';
@@ -14,10 +14,14 @@ useSession.subscribe((session, before) => {
 });
 
 /**
- * Props for an expo-image that needs the bearer token. An image does not say why it failed, so the first
- * failure is taken for an expired token. Key the component by `id`.
+ * An image that needs the bearer token. It does not say why it failed, so the first
+ * failure is taken for an expired token. Key it by `id`.
  */
-export function useMediaSource(id: string, size: MediaSize): { source?: ImageSource; onError(): void } {
+export function PrivateImage({
+  id,
+  size,
+  ...image
+}: ImageProps & { id: string; size: MediaSize }): ReactElement {
   const online = useOnline();
   const [token, setToken] = useState<string>();
   const [refused, setRefused] = useState<string>();
@@ -37,5 +41,8 @@ export function useMediaSource(id: string, size: MediaSize): { source?: ImageSou
     const uri = SERVER_ORIGIN + requestPath(mediaApi.get, { params: { id }, query: { size } });
     return { uri, cacheKey: uri, headers: { authorization: `Bearer ${token}` } };
   }, [id, size, token]);
-  return { source, onError: () => setRefused((first) => first ?? token) };
+  // Keyed, because in a browser expo-image never asks again for an address that failed.
+  return (
+    <Image key={token} source={source} onError={() => setRefused((first) => first ?? token)} {...image} />
+  );
 }
