@@ -15,7 +15,11 @@ import { DEMO_SIGN_IN, seedDemo, simulateMarketplace } from '.';
 const sandbox = await startPaymentSandbox();
 afterAll(() => sandbox.close());
 const server = await testServer({ PAYMENT_SERVICE_URL: sandbox.url, PAYMENT_SERVICE_KEY: sandbox.key });
-const address = { url: server.url, marketplaceKey: server.services.settings.MARKETPLACE_KEY };
+const address = {
+  url: server.url,
+  marketplaceKey: server.services.settings.MARKETPLACE_KEY,
+  db: server.services.db,
+};
 
 test('the demo, though interrupted once, has every status and a clean audit, and is seeded only once', async () => {
   const interrupt = (done: number): void => {
@@ -78,3 +82,15 @@ test('the simulation takes up what happened before it started, and keeps a selle
     { timeout: 60_000, interval: 250 },
   );
 }, 90_000);
+
+test("a delivered order's timeline runs forwards", async () => {
+  const seller = apiClient(
+    server.url,
+    (await server.anonymous(authApi.login, { body: DEMO_SIGN_IN })).accessToken,
+  );
+  const { items } = await seller(orderApi.list, { query: { status: 'delivered' } });
+  const { timeline } = await seller(orderApi.get, { params: { id: items.at(-1)!.id } });
+  const times = timeline.map((entry) => entry.at);
+  expect(times).toHaveLength(4);
+  expect(times).toEqual(times.toSorted());
+});
