@@ -22,8 +22,6 @@ export interface Endpoint {
   response?: z.ZodType;
   produces?: string;
   upload?: { maxFiles: number; maxBytes: number };
-  /** Raises the default limit of 1 MiB on a JSON body. */
-  maxBodyBytes?: number;
   /** A write that a suspended seller may still make, such as marking as read. */
   allowSuspended?: boolean;
   /** For a read, what makes its answer stale. For a write, what it changes. */

@@ -45,7 +45,6 @@ export class Router {
     this.app.route({
       method: endpoint.method,
       url: `/api${endpoint.path}`,
-      bodyLimit: endpoint.maxBodyBytes,
       // Before the body is read, so that a stranger's upload costs nothing.
       onRequest: (request) => this.admit(endpoint, request),
       handler: async (request, reply) => {
