@@ -47,12 +47,7 @@ test('errors and failed calls are reported, with no message body, token or buyer
 
   await waitFor(() => expect(envelopes).toHaveLength(4), { timeout: 20_000 });
   const sent = envelopes.join('\n');
-  for (const expected of [
-    'TypeError',
-    'RangeError',
-    '"lineno":',
-    'POST /orders/:id/accept failed: 500',
-  ]) {
+  for (const expected of ['TypeError', 'RangeError', '"lineno":', 'POST /orders/:id/accept failed: 500']) {
     expect(sent).toContain(expected);
   }
   for (const secret of PRIVATE) expect(sent).not.toContain(secret);

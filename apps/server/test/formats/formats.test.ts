@@ -1,0 +1,36 @@
+import path from 'node:path';
+import { authApi } from '@seller-console/domain/accounts';
+import { threadApi } from '@seller-console/domain/inbox';
+import { mediaApi } from '@seller-console/domain/media';
+import { paymentApi } from '@seller-console/domain/payments';
+import { productApi } from '@seller-console/domain/products';
+import { returnApi } from '@seller-console/domain/returns';
+import sharp from 'sharp';
+import { expect, test } from 'vitest';
+import { apiClient } from '../../src/client/api-client';
+import { MIGRATIONS } from '../../src/platform/migrations';
+import { command, dataFolder, serveProcess } from '../support/server-process';
+import { createDatabase } from '../support/test-server';
+
+// Each file is a backup of one `furnishedSeller`, written by the release that brought in its format.
+const OWNER = { email: 'owner@example.test', password: 'a long password' };
+
+test.each(Object.keys(MIGRATIONS))('data stored in format %s opens whole', async (format) => {
+  const environment = { DATA_DIR: await dataFolder(), DATABASE_URL: await createDatabase() };
+  const backup = path.join(import.meta.dirname, `${format}.backup`);
+  expect(await command(['restore', backup], environment).ended).toMatchObject({ status: 0 });
+  expect(await command(['audit'], environment).ended).toMatchObject({ status: 0 });
+
+  const server = await serveProcess(environment);
+  const api = apiClient(server.url, (await server.anonymous(authApi.login, { body: OWNER })).accessToken);
+  const figures = { lifetimeSales: '110.00', fees: '9.00', refunds: '1.00', balance: '80.00' };
+  expect(await api(paymentApi.summary, {})).toMatchObject({ ...figures, nextPayout: { amount: '80.00' } });
+  const { items: products } = await api(productApi.list, {});
+  expect(products).toMatchObject([{ name: 'Stored Goods', stock: 91, featured: true }]);
+  expect((await api(returnApi.list, {})).items).toMatchObject([{ status: 'refunded', qty: 2 }]);
+  expect((await api(threadApi.list, {})).items).toMatchObject([
+    { buyerCompany: 'Stored Goods', unreadCount: 1 },
+  ]);
+  const image = await api(mediaApi.get, { params: { id: products[0]!.imageIds[0]! } });
+  expect(await sharp(image as Buffer).metadata()).toMatchObject({ width: 8, height: 8 });
+});
