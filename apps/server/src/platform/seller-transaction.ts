@@ -5,7 +5,7 @@ import { transact, type Transaction } from './database/transaction';
 import { sellerRoom } from './live';
 import { sellerById, type SellerContext, type SellerScope } from './seller-scope';
 import type { Services } from './services';
-import { addToTotals, type TotalName } from './totals';
+import { additionToTotals, type TotalName } from './totals';
 
 /** Who is acting, as timelines name them: a user's e-mail address, or one of these. */
 export const MARKETPLACE_ACTOR = 'Marketplace';
@@ -35,7 +35,7 @@ export async function actForSeller<Result>(
   who: { seller: SellerContext; actor: string },
   work: (tx: SellerTransaction) => Promise<Result>,
 ): Promise<Result> {
-  const { db, afterCommit } = transaction;
+  const { db, withCommit, afterCommit } = transaction;
   const sellerId = who.seller.id;
   const totals = new Map<TotalName, number>();
   const events: { type: MarketplaceEventType; data: unknown }[] = [];
@@ -49,13 +49,14 @@ export async function actForSeller<Result>(
     emit: (event, payload, room = sellerRoom(sellerId)) =>
       afterCommit(() => services.live.io.to(room).emit(event, payload)),
   });
-  await Promise.all([
-    events.length > 0 &&
+  if (events.length > 0) {
+    withCommit(
       sql`insert into events (seller_id, type, data)
           select ${sellerId}, event ->> 'type', event -> 'data'
-          from jsonb_array_elements(${JSON.stringify(events)}) as event`.execute(db),
-    addToTotals(db, sellerId, totals),
-  ]);
+          from jsonb_array_elements(${JSON.stringify(events)}) as event`.compile(db),
+    );
+  }
+  if (totals.size > 0) withCommit(additionToTotals(sellerId, totals).compile(db));
   return result;
 }
 

@@ -1,6 +1,5 @@
 import type { OrderStatus } from '@seller-console/domain/orders';
-import { sql } from 'kysely';
-import type { Db } from './database/connection';
+import { sql, type RawBuilder } from 'kysely';
 import type { SellerScope } from './seller-scope';
 
 /** Counts by status, and amounts in minor units. `sales` is of orders that are not cancelled. */
@@ -16,14 +15,13 @@ export type TotalName =
 export type Totals = (name: TotalName) => number;
 
 /** Each total is spread over slots, one per connection in the main, so writers rarely wait for each other. */
-export async function addToTotals(db: Db, sellerId: string, deltas: Map<TotalName, number>): Promise<void> {
-  if (deltas.size === 0) return;
-  await sql`
+export function additionToTotals(sellerId: string, deltas: Map<TotalName, number>): RawBuilder<unknown> {
+  return sql`
     insert into totals (seller_id, name, slot, value)
     select ${sellerId}, name, pg_backend_pid() % 16, delta
     from unnest(${[...deltas.keys()]}::text[], ${[...deltas.values()]}::bigint[]) as change (name, delta)
     order by name
-    on conflict (seller_id, name, slot) do update set value = totals.value + excluded.value`.execute(db);
+    on conflict (seller_id, name, slot) do update set value = totals.value + excluded.value`;
 }
 
 /** All of a seller's totals at one instant, at a cost that history does not raise. */

@@ -21,11 +21,19 @@ export function toInstant(text: string): Instant {
   return new Date(text).toISOString();
 }
 
+const UTC_TIME = /^(\d{4}-\d\d-\d\d) (\d\d:\d\d:\d\d)(?:\.(\d{1,3}))?\+00$/;
+
+/** A list holds hundreds of times, and rearranging the usual form costs a fraction of parsing it. */
+function readTime(text: string): Instant {
+  const parts = UTC_TIME.exec(text);
+  return parts ? `${parts[1]}T${parts[2]}.${(parts[3] ?? '').padEnd(3, '0')}Z` : toInstant(text);
+}
+
 // Rows carry times and dates as the API does, and no float: `numeric` is only ever a sum of integers.
 const types = new pg.TypeOverrides();
 types.setTypeParser(pg.types.builtins.INT8, toSafeInteger);
 types.setTypeParser(pg.types.builtins.NUMERIC, toSafeInteger);
-types.setTypeParser(pg.types.builtins.TIMESTAMPTZ, toInstant);
+types.setTypeParser(pg.types.builtins.TIMESTAMPTZ, readTime);
 types.setTypeParser(pg.types.builtins.DATE, (text) => text);
 
 export function openPool(url: string, config: pg.PoolConfig, onError: (error: Error) => void): pg.Pool {
@@ -44,7 +52,7 @@ export function openPool(url: string, config: pg.PoolConfig, onError: (error: Er
 }
 
 /** Names the statement, so that each connection parses and plans it once. */
-function prepared(text: string, values: readonly unknown[]): pg.QueryConfig {
+export function prepared(text: string, values: readonly unknown[]): pg.QueryConfig {
   if (!statementNames.has(text) && statementNames.size < MAX_PREPARED_STATEMENTS) {
     statementNames.set(text, `s${statementNames.size}`);
   }
