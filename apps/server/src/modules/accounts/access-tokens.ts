@@ -3,7 +3,7 @@ import DataLoader from 'dataloader';
 import { jwtVerify, SignJWT } from 'jose';
 import { sql } from 'kysely';
 import { LRUCache } from 'lru-cache';
-import type { Db } from '../../platform/database/connection';
+import { arrayOf, type Db } from '../../platform/database/connection';
 import type { Identify, Identity } from '../../platform/identity';
 import type { Settings } from '../../platform/settings';
 
@@ -45,7 +45,7 @@ async function readSignIns(db: Db, sessionIds: readonly string[]): Promise<(Sign
     from sessions
     join users on users.id = sessions.user_id
     left join members on members.user_id = users.id
-    where sessions.id = any(${sessionIds}::uuid[])`.execute(db);
+    where sessions.id = any(${arrayOf('uuid', sessionIds)})`.execute(db);
   const bySession = new Map(rows.map((row) => [row.sessionId, row]));
   return sessionIds.map((id) => bySession.get(id));
 }

@@ -1,6 +1,7 @@
 import { conflict, invalidField, MAX_QUANTITY, notFound } from '@seller-console/domain';
 import type { MovementReason, Shortage } from '@seller-console/domain/inventory';
 import { sql, type RawBuilder } from 'kysely';
+import { arrayOf } from '../../platform/database/connection';
 import type { SellerTransaction } from '../../platform/seller-transaction';
 import { notify } from '../notifications';
 import type { ProductRow } from '../products';
@@ -22,7 +23,7 @@ type LockedStock = Pick<ProductRow, 'id' | 'name' | 'sku' | 'stock' | 'low_stock
 export async function lockStock(tx: SellerTransaction, productIds: string[]): Promise<LockedStock[]> {
   const { rows } = await sql<LockedStock>`
     select id, name, sku, stock, low_stock_threshold, status from products
-    where seller_id = ${tx.seller.id} and id = any(${productIds}::uuid[])
+    where seller_id = ${tx.seller.id} and id = any(${arrayOf('uuid', productIds)})
     order by id for no key update`.execute(tx.db);
   return rows;
 }
@@ -74,20 +75,19 @@ async function writeMovements<Row>(
       title: after(product) === 0 ? 'Out of stock' : 'Low stock',
       body: `${product.name} has ${after(product)} left.`,
     }));
-  const [{ rows }] = await Promise.all([
-    sql<Row>`
+  const { rows } = await sql<Row>`
       with moved as (
         update products set stock = stock + change.delta
-        from unnest(${ids}::uuid[], ${[...deltas.values()]}::integer[]) as change (product_id, delta)
+        from unnest(${arrayOf('uuid', ids)}, ${arrayOf('integer', [...deltas.values()])})
+        as change (product_id, delta)
         where seller_id = ${tx.seller.id} and id = change.product_id
         returning seller_id, id, change.delta, stock
       )
       insert into stock_movements (seller_id, product_id, delta, stock_after, reason, order_id, note, actor)
       select seller_id, id, delta, stock,
         ${cause.reason}, ${cause.orderId ?? null}, ${cause.note || null}, ${tx.actor}
-      from moved ${returning}`.execute(tx.db),
-    notify(tx, alerts),
-  ]);
+      from moved ${returning}`.execute(tx.db);
+  notify(tx, alerts);
   tx.changed('stock');
   return rows;
 }

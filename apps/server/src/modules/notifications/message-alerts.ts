@@ -9,7 +9,7 @@ function unreadAlertOf(tx: SellerTransaction, threadId: string): RawBuilder<bool
 /** Replaces the thread's unread alert, so a talkative buyer takes one row under the bell. Lock the thread first. */
 export async function alertToMessage(tx: SellerTransaction, alert: Omit<Alert, 'kind'>): Promise<void> {
   await sql`delete from notifications where ${unreadAlertOf(tx, alert.recordId)}`.execute(tx.db);
-  await notify(tx, [{ ...alert, kind: 'message' }]);
+  notify(tx, [{ ...alert, kind: 'message' }]);
 }
 
 export async function settleMessageAlert(tx: SellerTransaction, threadId: string): Promise<void> {

@@ -94,11 +94,14 @@ test('pruning removes what is older than 90 days or beyond the newest 5,000', as
   const [old, recent] = [await ask(quiet), await ask(quiet)];
   await sql`update notifications set at = now() - interval '91 days' where record_id = ${old.id}`.execute(db);
   const alert = { kind: 'order', title: 'New order', body: '', recordId: old.id } as const;
-  await transactForSeller(services, { seller: await sellerById(db, busy.id), actor: SYSTEM_ACTOR }, (tx) =>
-    notify(
-      { ...tx, emit: () => undefined },
-      Array.from({ length: KEPT_PER_SELLER + 3 }, () => alert),
-    ),
+  await transactForSeller(
+    services,
+    { seller: await sellerById(db, busy.id), actor: SYSTEM_ACTOR },
+    async (tx) =>
+      notify(
+        { ...tx, emit: () => undefined },
+        Array.from({ length: KEPT_PER_SELLER + 3 }, () => alert),
+      ),
   );
   expect(await unread(busy)).toBe(1000);
 

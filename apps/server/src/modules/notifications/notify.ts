@@ -5,7 +5,7 @@ import type { SellerTransaction } from '../../platform/seller-transaction';
 
 export type Alert = Pick<SellerNotification, 'kind' | 'title' | 'body' | 'recordId'>;
 
-export async function notify(tx: SellerTransaction, alerts: Alert[]): Promise<void> {
+export function notify(tx: SellerTransaction, alerts: Alert[]): void {
   if (alerts.length === 0) return;
   const at = new Date().toISOString();
   const notifications = alerts.map((alert): SellerNotification => ({
@@ -14,11 +14,12 @@ export async function notify(tx: SellerTransaction, alerts: Alert[]): Promise<vo
     read: false,
     at,
   }));
-  await sql`
+  const insert = sql`
     insert into notifications (seller_id, id, kind, title, body, record_id, at)
     select ${tx.seller.id}, id, kind, title, body, "recordId", at
     from json_to_recordset(${JSON.stringify(notifications)})
-      as alert (id uuid, kind text, title text, body text, "recordId" uuid, at timestamptz)`.execute(tx.db);
+      as alert (id uuid, kind text, title text, body text, "recordId" uuid, at timestamptz)`;
+  tx.withCommit(insert.compile(tx.db));
   for (const notification of notifications) tx.emit('notification:new', notification);
   tx.changed('notifications');
 }

@@ -60,14 +60,13 @@ export async function amendOrder(
   const note = changes.map(({ before, after }) => `${before.name}: ${before.qty} → ${after.qty}`).join('\n');
   const body = `${order.buyer_company} changed #${order.number}.`;
 
-  const [amended] = await Promise.all([
-    saveOrder(
-      tx,
-      { ...order, lines },
-      { ...summary, fee, revision: order.revision + 1 },
-      { event: 'amended', actor: order.buyer_company, note },
-    ),
-    sql`
+  const amended = saveOrder(
+    tx,
+    { ...order, lines },
+    { ...summary, fee, revision: order.revision + 1 },
+    { event: 'amended', actor: order.buyer_company, note },
+  );
+  await sql`
       with change as (
         select id, qty, line_total from json_populate_recordset(null::order_lines, ${JSON.stringify([...changed.values()])})
       ), removed as (
@@ -76,12 +75,11 @@ export async function amendOrder(
       )
       update order_lines set qty = change.qty, line_total = change.line_total from change
       where seller_id = ${tx.seller.id} and order_id = ${id} and order_lines.id = change.id and change.qty > 0`.execute(
-      tx.db,
-    ),
-    recordSales(tx, order, -1),
-    recordSales(tx, { ...order, lines }, 1),
-    notify(tx, [{ kind: 'order', recordId: id, title: 'Order changed', body }]),
-  ]);
+    tx.db,
+  );
+  recordSales(tx, order, -1);
+  recordSales(tx, { ...order, lines }, 1);
+  notify(tx, [{ kind: 'order', recordId: id, title: 'Order changed', body }]);
   tx.count('sales', summary.subtotal - order.subtotal);
   return amended;
 }

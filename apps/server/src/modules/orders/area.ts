@@ -14,7 +14,10 @@ import { readLockedOrder, readOrderStanding } from './reading';
 import type { OrderWithLines } from './tables';
 import { acceptOrder, cancelOrder, correctTracking, deliverOrder, shipOrder } from './transitions';
 
-async function detail(scope: SellerScope, order: Promise<OrderWithLines>): Promise<OrderDetail> {
+async function detail(
+  scope: SellerScope,
+  order: OrderWithLines | Promise<OrderWithLines>,
+): Promise<OrderDetail> {
   return presentOrderDetail(await order, scope.seller.currency);
 }
 

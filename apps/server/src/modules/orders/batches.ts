@@ -28,7 +28,7 @@ const unmatched = (refusal: Refusal): BatchOutcome => ({ id: null, number: null,
 async function attempt(
   orders: LockedOrders,
   id: string,
-  action: (order: OrderWithLines) => Promise<OrderWithLines>,
+  action: (order: OrderWithLines) => OrderWithLines | Promise<OrderWithLines>,
 ): Promise<BatchOutcome> {
   const order = orders.get(id);
   if (!order) return { ...unmatched(notFound('order')), id };

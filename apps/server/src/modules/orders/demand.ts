@@ -1,5 +1,6 @@
 import type { Shortage } from '@seller-console/domain/inventory';
 import { sql } from 'kysely';
+import { arrayOf } from '../../platform/database/connection';
 import type { SellerScope } from '../../platform/seller-scope';
 import type { OrderRow } from './tables';
 
@@ -17,7 +18,7 @@ async function readDemand(
   if (placedIds.length === 0) return byOrder;
   const { rows } = await sql<Demand & { orderId: string }>`
     select wanted.id as "orderId", products.id as "productId", name, sku, needed, stock as available
-    from unnest(${placedIds}::uuid[]) as wanted (id)
+    from unnest(${arrayOf('uuid', placedIds)}) as wanted (id)
     cross join lateral (
       select product_id, sum(qty) as needed from order_lines
       where seller_id = ${seller.id} and order_id = wanted.id group by product_id

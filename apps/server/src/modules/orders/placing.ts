@@ -10,6 +10,7 @@ import {
 } from '@seller-console/domain';
 import type { NewOrder, OrderTimelineEntry } from '@seller-console/domain/orders';
 import { sql } from 'kysely';
+import { arrayOf } from '../../platform/database/connection';
 import { newId } from '../../platform/ids';
 import { pinSeller, type SellerTransaction } from '../../platform/seller-transaction';
 import { notify } from '../notifications';
@@ -30,7 +31,7 @@ export async function orderableProducts(
 ): Promise<Map<string, Orderable>> {
   const { rows } = await sql<Orderable>`
     select id, name, sku, category_id, unit_price, moq, status, image_ids[1] as image_id from products
-    where seller_id = ${tx.seller.id} and id = any(${ids}::uuid[])
+    where seller_id = ${tx.seller.id} and id = any(${arrayOf('uuid', ids)})
     order by id for key share`.execute(tx.db);
   return new Map(rows.map((product) => [product.id, product]));
 }
@@ -43,12 +44,13 @@ export function requireMinimum(product: Orderable, qty: number, field: string): 
   if (qty < product.moq) throw invalidField(field, `The minimum order of ${product.name} is ${product.moq}.`);
 }
 
-async function priceLines(tx: SellerTransaction, order: NewOrder, placedAt: Instant): Promise<LineRow[]> {
+async function priceLines(
+  tx: SellerTransaction,
+  order: NewOrder,
+  products: Map<string, Orderable>,
+  placedAt: Instant,
+): Promise<LineRow[]> {
   const { currency } = tx.seller;
-  const products = await orderableProducts(
-    tx,
-    order.lines.map((line) => line.productId),
-  );
   const lines = order.lines.map(({ productId, qty, unitPrice }, position): LineRow => {
     const field = `lines.${position}`;
     const product = products.get(productId);
@@ -107,13 +109,18 @@ async function placedBefore(tx: SellerTransaction, ref: string): Promise<OrderWi
 }
 
 export async function placeOrder(tx: SellerTransaction, order: NewOrder): Promise<OrderWithLines> {
-  const [, earlier] = await Promise.all([pinSeller(tx), placedBefore(tx, order.ref)]);
+  const productIds = order.lines.map((line) => line.productId);
+  const [, earlier, products] = await Promise.all([
+    pinSeller(tx),
+    placedBefore(tx, order.ref),
+    orderableProducts(tx, productIds),
+  ]);
   if (earlier) return earlier;
   const { id: sellerId, currency, status } = tx.seller;
   if (status !== 'active') throw conflict('seller_not_active', 'This seller is not taking orders.');
 
   const placedAt = new Date(order.placedAt ?? Date.now()).toISOString();
-  const lines = await priceLines(tx, order, placedAt);
+  const lines = await priceLines(tx, order, products, placedAt);
   const summary = summaryOf(lines, currency);
   const placed: OrderTimelineEntry = { event: 'placed', actor: order.buyerCompany, note: null, at: placedAt };
 
@@ -142,16 +149,16 @@ export async function placeOrder(tx: SellerTransaction, order: NewOrder): Promis
   if (!row) return placeOrder(tx, order);
 
   const body = `#${row.number} from ${row.buyer_company}`;
-  await Promise.all([
+  tx.withCommit(
     sql`
       insert into order_lines (seller_id, order_id, placed_at,
         id, position, product_id, category_id, name, sku, image_id, qty, unit_price, line_total)
       select ${sellerId}, ${row.id}, ${placedAt},
         id, position, product_id, category_id, name, sku, image_id, qty, unit_price, line_total
-      from json_populate_recordset(null::order_lines, ${JSON.stringify(lines)})`.execute(tx.db),
-    notify(tx, [{ kind: 'order', recordId: row.id, title: 'New order', body }]),
-    recordSales(tx, { ...row, lines }, 1),
-  ]);
+      from json_populate_recordset(null::order_lines, ${JSON.stringify(lines)})`.compile(tx.db),
+  );
+  notify(tx, [{ kind: 'order', recordId: row.id, title: 'New order', body }]);
+  recordSales(tx, { ...row, lines }, 1);
   tx.count('orders.placed', 1);
   tx.count('sales', row.subtotal);
   tx.changed('orders');

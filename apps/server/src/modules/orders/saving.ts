@@ -5,22 +5,22 @@ import type { OrderRow, OrderWithLines } from './tables';
 export type OrderChanges = Partial<Omit<OrderRow, 'seller_id' | 'id' | 'number' | 'timeline'>>;
 
 /** Changes a locked order and writes its timeline entry, keeping the counts by status in step. */
-export async function saveOrder(
+export function saveOrder(
   tx: SellerTransaction,
   order: OrderWithLines,
   changes: OrderChanges,
   entry: Pick<OrderTimelineEntry, 'event'> & Partial<OrderTimelineEntry>,
-): Promise<OrderWithLines> {
+): OrderWithLines {
   const timeline = [
     ...order.timeline,
     { actor: tx.actor, note: null, at: new Date().toISOString(), ...entry },
   ];
-  await tx.db
+  const update = tx.db
     .updateTable('orders')
     .set({ ...changes, timeline: JSON.stringify(timeline) })
     .where('seller_id', '=', tx.seller.id)
-    .where('id', '=', order.id)
-    .execute();
+    .where('id', '=', order.id);
+  tx.withCommit(update.compile());
   if (changes.status) {
     tx.count(`orders.${order.status}`, -1);
     tx.count(`orders.${changes.status}`, 1);

@@ -47,7 +47,7 @@ function track(
   order: OrderWithLines,
   shipment: Shipment,
   event: 'shipped' | 'tracking_corrected',
-): Promise<OrderWithLines> {
+): OrderWithLines {
   const { trackingNo } = shipment;
   const carrier = shipment.carrier || null;
   const at = new Date().toISOString();
@@ -63,11 +63,7 @@ function track(
   );
 }
 
-export function shipOrder(
-  tx: SellerTransaction,
-  order: OrderWithLines,
-  shipment: Shipment,
-): Promise<OrderWithLines> {
+export function shipOrder(tx: SellerTransaction, order: OrderWithLines, shipment: Shipment): OrderWithLines {
   return track(tx, order, shipment, 'shipped');
 }
 
@@ -100,16 +96,13 @@ export async function cancelOrder(
   if (order.status === 'processing') {
     await moveStock(tx, goodsOf(order, 1), { reason: 'order', orderId: id, note: 'Order cancelled' });
   }
-  const [cancelled] = await Promise.all([
-    saveOrder(tx, order, { status, cancel_reason: reason }, { event: 'cancelled', note: reason }),
-    sql`update order_lines set cancelled = true where seller_id = ${tx.seller.id} and order_id = ${id}`.execute(
-      tx.db,
-    ),
-    recordSales(tx, order, -1),
-  ]);
+  await sql`update order_lines set cancelled = true where seller_id = ${tx.seller.id} and order_id = ${id}`.execute(
+    tx.db,
+  );
+  recordSales(tx, order, -1);
   tx.count('sales', -order.subtotal);
   tx.announce('order.cancelled', { orderId: id, ref: order.ref, reason });
-  return cancelled;
+  return saveOrder(tx, order, { status, cancel_reason: reason }, { event: 'cancelled', note: reason });
 }
 
 export async function deliverOrder(
@@ -120,9 +113,6 @@ export async function deliverOrder(
   const order = await readLockedOrder(tx, id);
   const status = statusAfter(order, 'delivered');
   const at = new Date(deliveredAt ?? Date.now()).toISOString();
-  const [delivered] = await Promise.all([
-    saveOrder(tx, order, { status, delivered_at: at }, { event: 'delivered', at }),
-    recordDelivery(tx, order, at),
-  ]);
-  return delivered;
+  recordDelivery(tx, order, at);
+  return saveOrder(tx, order, { status, delivered_at: at }, { event: 'delivered', at });
 }

@@ -5,7 +5,7 @@ import { notify } from '../notifications';
 import type { PayoutRow } from './tables';
 
 /** Tells the seller that a payout has reached its present status. */
-export async function announcePayout(tx: SellerTransaction, payout: PayoutRow): Promise<void> {
+export function announcePayout(tx: SellerTransaction, payout: PayoutRow): void {
   const { currency } = tx.seller;
   const amount = `${formatAmount(payout.amount, currency)} ${currency}`;
   const day = inZone(payout.scheduled_for, 'UTC').format('D MMMM YYYY');
@@ -16,6 +16,6 @@ export async function announcePayout(tx: SellerTransaction, payout: PayoutRow): 
     withdrawn: ['Payout withdrawn', `Refunds used up the payout that was due on ${day}.`],
   };
   const [title, body] = alerts[payout.status];
-  await notify(tx, [{ kind: 'payout', recordId: payout.id, title, body }]);
+  notify(tx, [{ kind: 'payout', recordId: payout.id, title, body }]);
   tx.changed('payments');
 }

@@ -58,7 +58,7 @@ export async function chargeDebts(tx: SellerTransaction, scheduled: PayoutRow[])
       sql`update payouts set status = 'withdrawn'
           where seller_id = ${tx.seller.id} and id = ${payout.id}`.execute(tx.db),
       releaseEntries(tx, payout.id),
-      announcePayout(tx, { ...payout, status: 'withdrawn' }),
     ]);
+    announcePayout(tx, { ...payout, status: 'withdrawn' });
   }
 }

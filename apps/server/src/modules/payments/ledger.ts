@@ -8,19 +8,20 @@ import type { PayoutRow } from './tables';
 const dated = (at?: Instant | null) => sql`least(${at ?? null}::timestamptz, clock_timestamp())`;
 
 /** Makes an order payable. It takes no lock, since it can only raise what is open. */
-export async function recordDelivery(
+export function recordDelivery(
   tx: SellerTransaction,
   order: { id: string; subtotal: Minor; fee: Minor },
   deliveredAt?: Instant,
-): Promise<void> {
-  await sql`
+): void {
+  const insert = sql`
     with entry as (
       insert into ledger_entries (seller_id, kind, amount, fee, order_id, at)
       values (${tx.seller.id}, 'delivery', ${order.subtotal - order.fee}, ${order.fee}, ${order.id},
         ${dated(deliveredAt)})
       returning seller_id, id, order_id, amount, fee
     )
-    insert into open_entries select * from entry`.execute(tx.db);
+    insert into open_entries select * from entry`;
+  tx.withCommit(insert.compile(tx.db));
   tx.count('delivered_sales', order.subtotal);
   tx.count('delivered_fees', order.fee);
   tx.changed('payments');

@@ -46,7 +46,7 @@ export async function schedulePayout(
       'There is nothing to pay: the delivered orders that no other payout holds, less refunds, come to 0 or less.',
     );
   }
-  await announcePayout(tx, payout);
+  announcePayout(tx, payout);
   return payout;
 }
 
@@ -69,7 +69,7 @@ async function conclude(
     .where('id', '=', id)
     .returningAll()
     .executeTakeFirstOrThrow();
-  await announcePayout(tx, payout);
+  announcePayout(tx, payout);
   return payout;
 }
 

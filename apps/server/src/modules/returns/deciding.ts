@@ -27,13 +27,13 @@ function tooLate(row: ReturnRow, event: ReturnTransition): Refusal {
   return conflict('invalid_status', message, { status: row.status });
 }
 
-async function transition(
+function transition(
   tx: SellerTransaction,
   row: ReturnRow,
   event: ReturnTransition,
   note: string | null,
   fields: Fields,
-): Promise<ReturnRow> {
+): ReturnRow {
   const status = statusAfter(event, stateOf(row));
   if (status === null) throw tooLate(row, event);
   if (status === 'ended' && row.claimed > 0) {
@@ -44,12 +44,12 @@ async function transition(
   }
   const at = fields.received_at ?? new Date().toISOString();
   const timeline = [...row.timeline, { event, actor: tx.actor, note, at }];
-  await tx.db
+  const update = tx.db
     .updateTable('returns')
     .set({ ...fields, status, timeline: JSON.stringify(timeline) })
     .where('seller_id', '=', tx.seller.id)
-    .where('id', '=', row.id)
-    .execute();
+    .where('id', '=', row.id);
+  tx.withCommit(update.compile());
   tx.count(`returns.${row.status}`, -1);
   tx.count(`returns.${status}`, 1);
   tx.changed('returns');
@@ -61,7 +61,7 @@ function subjectOf(row: ReturnRow): Record<string, string> {
 }
 
 async function approve(tx: SellerTransaction, id: string, instructions: string | null): Promise<ReturnRow> {
-  const row = await transition(tx, await readLockedReturn(tx, id), 'approved', instructions, {
+  const row = transition(tx, await readLockedReturn(tx, id), 'approved', instructions, {
     instructions,
   });
   tx.announce('return.approved', { ...subjectOf(row), instructions });
@@ -104,7 +104,7 @@ export async function approveReturns(
 }
 
 export async function endReturn(tx: SellerTransaction, id: string, reason: string): Promise<ReturnRow> {
-  const row = await transition(tx, await readLockedReturn(tx, id), 'ended', reason, { end_reason: reason });
+  const row = transition(tx, await readLockedReturn(tx, id), 'ended', reason, { end_reason: reason });
   tx.announce('return.ended', { ...subjectOf(row), reason });
   return row;
 }
@@ -115,7 +115,7 @@ export async function receiveReturn(
   receipt: ReturnReceipt,
 ): Promise<ReturnRow> {
   const photoIds = [...new Set(receipt.photoIds)];
-  const row = await transition(tx, await readLockedReturn(tx, id), 'received', receipt.note || null, {
+  const row = transition(tx, await readLockedReturn(tx, id), 'received', receipt.note || null, {
     received_at: new Date().toISOString(),
     restocked: receipt.restock,
     condition_photo_ids: photoIds,

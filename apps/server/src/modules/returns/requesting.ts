@@ -62,34 +62,32 @@ export async function requestReturn(tx: SellerTransaction, request: NewReturn): 
   const id = newId();
   const asked: ReturnTimelineEntry = { event: 'requested', actor: line.buyer_company, note: null, at };
   const body = `${line.buyer_company} asks to return ${qty} × ${line.name}.`;
-  const [row] = await Promise.all([
-    tx.db
-      .insertInto('returns')
-      .values({
-        seller_id: tx.seller.id,
-        id,
-        order_id: line.order_id,
-        order_line_id: line.id,
-        order_number: line.number,
-        order_placed_at: line.placed_at,
-        buyer_company: line.buyer_company,
-        product_id: line.product_id,
-        product_name: line.name,
-        sku: line.sku,
-        line_qty: line.qty,
-        unit_price: line.unit_price,
-        search_key: foldCase(`#${line.number} ${line.buyer_company} ${line.name} ${line.sku}`),
-        qty,
-        reason: request.reason,
-        photo_ids: photoIds,
-        window_ends_on: lastDay,
-        timeline: JSON.stringify([asked]),
-        created_at: at,
-      })
-      .returningAll()
-      .executeTakeFirstOrThrow(),
-    notify(tx, [{ kind: 'return', recordId: id, title: 'Return requested', body }]),
-  ]);
+  const row = await tx.db
+    .insertInto('returns')
+    .values({
+      seller_id: tx.seller.id,
+      id,
+      order_id: line.order_id,
+      order_line_id: line.id,
+      order_number: line.number,
+      order_placed_at: line.placed_at,
+      buyer_company: line.buyer_company,
+      product_id: line.product_id,
+      product_name: line.name,
+      sku: line.sku,
+      line_qty: line.qty,
+      unit_price: line.unit_price,
+      search_key: foldCase(`#${line.number} ${line.buyer_company} ${line.name} ${line.sku}`),
+      qty,
+      reason: request.reason,
+      photo_ids: photoIds,
+      window_ends_on: lastDay,
+      timeline: JSON.stringify([asked]),
+      created_at: at,
+    })
+    .returningAll()
+    .executeTakeFirstOrThrow();
+  notify(tx, [{ kind: 'return', recordId: id, title: 'Return requested', body }]);
   tx.count('returns.requested', 1);
   tx.changed('returns');
   return row;

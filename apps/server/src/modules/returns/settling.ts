@@ -62,7 +62,7 @@ async function settle(
     }
   } else if (!watched) {
     const body = `The refund of ${amount} ${currency} was not paid. ${outcome.message}`;
-    await notify(tx, [{ kind: 'return', recordId: refund.return_id, title: 'Refund failed', body }]);
+    notify(tx, [{ kind: 'return', recordId: refund.return_id, title: 'Refund failed', body }]);
   }
   const subject = { refundId: refund.id, returnId: refund.return_id, orderId: refund.order_id };
   tx.announce(`refund.${outcome.status}`, { ...subject, amount, currency, note: refund.note });

@@ -15,7 +15,7 @@ export type SoldOrder = Pick<OrderRow, 'placed_at' | 'buyer_country' | 'buyer_la
  * Adds an order to the sales figures, or takes it out. It only appends, so it waits for no lock.
  * The caller has pinned the seller, whose time zone decides the day.
  */
-export async function recordSales(tx: SellerTransaction, order: SoldOrder, sign: 1 | -1): Promise<void> {
+export function recordSales(tx: SellerTransaction, order: SoldOrder, sign: 1 | -1): void {
   const day = salesDay(order.placed_at, tx.seller.timeZone);
   const totals = order.lines.map((line) => line.line_total);
   const figures = figuresOf(
@@ -24,10 +24,11 @@ export async function recordSales(tx: SellerTransaction, order: SoldOrder, sign:
     sql`select ${day}::date, *
         from unnest(${order.lines.map((line) => line.category_id)}::uuid[], ${totals}::bigint[])`,
   );
-  await sql`
+  const insert = sql`
     insert into sales_changes
     select ${tx.seller.id}, day, kind, key, sign * sales, sign * orders, sign * lat_sum, sign * lng_sum
-    from (${figures}) as figures, (select ${sign}::int as sign) as direction`.execute(tx.db);
+    from (${figures}) as figures, (select ${sign}::int as sign) as direction`;
+  tx.withCommit(insert.compile(tx.db));
 }
 
 /** Rebuilds the summaries in the time zone that `tx.seller` now has. The caller has locked the seller. */

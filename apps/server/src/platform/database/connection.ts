@@ -1,5 +1,5 @@
 import type { Instant } from '@seller-console/domain';
-import { Kysely, PostgresDialect, type PostgresPoolClient } from 'kysely';
+import { Kysely, PostgresDialect, sql, type PostgresPoolClient, type RawBuilder } from 'kysely';
 import pg from 'pg';
 
 /** Each area adds its tables in its own `tables.ts`. */
@@ -67,6 +67,15 @@ export function queryBuilder(run: (query: pg.QueryConfig) => Promise<pg.QueryRes
   } as unknown as PostgresPoolClient;
   const pool = { connect: () => Promise.resolve(client), end: () => Promise.resolve() };
   return new Kysely<Tables>({ dialect: new PostgresDialect({ pool }) });
+}
+
+/**
+ * An array parameter for a busy statement. Shown a short array, PostgreSQL finds its own plan cheaper than the
+ * prepared one and plans again on every call, so a subquery hides it. A long one deserves its own plan.
+ */
+export function arrayOf(type: 'uuid' | 'integer', values: readonly unknown[]): RawBuilder<unknown> {
+  const array = sql.raw(`${type}[]`);
+  return values.length > 100 ? sql`${values}::${array}` : sql`(select ${values}::${array})::${array}`;
 }
 
 export function violates(error: unknown, constraint: string): boolean {
