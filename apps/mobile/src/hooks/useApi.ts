@@ -3,10 +3,11 @@ import { keepPreviousData, useInfiniteQuery, useQuery } from '@tanstack/react-qu
 import type { InfiniteData, QueryKey, UseInfiniteQueryResult, UseQueryResult } from '@tanstack/react-query';
 import { useMemo } from 'react';
 import { api, type ApiInput } from '@/services/api';
+import { useOnline } from '@/services/connectivity';
 
 interface ReadOptions {
   enabled?: boolean;
-  /** Shows the last answer until the new one comes, as while typing a search. */
+  /** Shows the last answer until the new one comes, as while typing a search. Offline, none would come. */
   keepPrevious?: boolean;
 }
 
@@ -24,11 +25,12 @@ export function useApi<E extends Endpoint>(
   input: RequestOf<E>,
   { enabled, keepPrevious }: ReadOptions = {},
 ): UseQueryResult<ResponseOf<E>> {
+  const online = useOnline();
   return useQuery<ResponseOf<E>>({
     queryKey: keyOf(endpoint, input),
     queryFn: () => api(endpoint, input as ApiInput<E>),
     meta: { topics: endpoint.topics },
-    placeholderData: keepPrevious ? (keepPreviousData as never) : undefined,
+    placeholderData: keepPrevious && online ? (keepPreviousData as never) : undefined,
     enabled,
   });
 }
@@ -39,6 +41,7 @@ export function useApiList<E extends Endpoint>(
   input: RequestOf<E>,
   { enabled, keepPrevious }: ReadOptions = {},
 ): ApiList<E> {
+  const online = useOnline();
   const list = useInfiniteQuery({
     queryKey: [...keyOf(endpoint, input), 'pages'],
     queryFn: ({ pageParam }) =>
@@ -49,7 +52,7 @@ export function useApiList<E extends Endpoint>(
     initialPageParam: null as string | null,
     getNextPageParam: (page) => (page as Page<unknown>).nextCursor,
     meta: { topics: endpoint.topics },
-    placeholderData: keepPrevious ? keepPreviousData : undefined,
+    placeholderData: keepPrevious && online ? keepPreviousData : undefined,
     enabled,
   });
   const pages = list.data?.pages as Page<ItemOf<E>>[] | undefined;

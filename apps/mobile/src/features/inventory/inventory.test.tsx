@@ -6,8 +6,11 @@ import {
   type StockPosition,
 } from '@seller-console/domain/inventory';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { t } from 'i18next';
+import { http, HttpResponse } from 'msw';
+import { setOnline } from '@/services/connectivity';
 import { fakeSocket } from '../../../test/fake-socket';
-import { refuse, renderApp, serve, testAccount } from '../../../test/render-app';
+import { mockServer, refuse, renderApp, serve, testAccount } from '../../../test/render-app';
 
 const id = '00000000-0000-7000-8000-0000000000a1';
 
@@ -153,4 +156,39 @@ test('staff read the history, with its orders and running total, and cannot adju
   expect(screen.getByText('−6')).toBeOnTheScreen();
   expect(screen.getByText('4 left')).toBeOnTheScreen();
   expect(await screen.findByRole('button', { name: 'Adjust stock' })).toBeDisabled();
+});
+
+test('saving again after a long outage and a refusal to listen still counts as the same adjustment', async () => {
+  serveProduct();
+  const lost = serve(movementApi.create, refuse(500, { code: 'internal', message: 'No answer.' }));
+  await openSheet('Add');
+  fireEvent.changeText(screen.getByLabelText('Units to add'), '5');
+  save();
+  await screen.findByText('No answer.');
+
+  const realNow = Date.now;
+  const clock = jest.spyOn(Date, 'now').mockImplementation(() => realNow() + 3_600_000);
+  try {
+    serve(movementApi.create, refuse(429, { code: 'rate_limited', message: 'Wait a moment.' }));
+    save();
+    await screen.findByText('Wait a moment.');
+    const retried = serve(movementApi.create, movement({}));
+    save();
+    await screen.findByText('Stone mug: 15 in stock');
+    expect(retried[0]!.headers.get('idempotency-key')).toBe(lost[0]!.headers.get('idempotency-key'));
+  } finally {
+    clock.mockRestore();
+  }
+});
+
+test('offline, a filter that was never loaded does not show the rows of another', async () => {
+  serveProduct();
+  await renderApp('/inventory');
+  await screen.findByText('Stone mug');
+  mockServer.use(http.all('*', () => HttpResponse.error()));
+  fakeSocket.reachable = false;
+  act(() => setOnline(false));
+  fireEvent.press(await screen.findByRole('tab', { name: 'Low stock (0)' }));
+  await screen.findByText(t('common.notSaved'));
+  expect(screen.queryByText('Stone mug')).toBeNull();
 });
