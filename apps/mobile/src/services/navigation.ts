@@ -18,8 +18,17 @@ type Destination<Name extends keyof Routes> = undefined extends Routes[Name]
   ? [name: Name, params?: Routes[Name]]
   : [name: Name, params: Routes[Name]];
 
+function recordOf(params: object = {}): string | undefined {
+  const { id, productId } = params as Partial<Record<string, string>>;
+  return id ?? productId;
+}
+
 /** Opens any screen, tab or not, from anywhere. */
 export function open<Name extends keyof Routes>(...[name, params]: Destination<Name>): void {
+  const current = navigationRef.getCurrentRoute();
+  // Navigating would swap the record under the screen, and Back would no longer lead to it.
+  if (!isTab(name) && current?.name === name && recordOf(current.params) !== recordOf(params))
+    return navigationRef.dispatch(StackActions.push(name, params));
   navigationRef.dispatch({
     type: 'NAVIGATE',
     payload: isTab(name) ? { name: 'Tabs', params: { screen: name, params }, pop: true } : { name, params },

@@ -1,5 +1,6 @@
 import { refundApi, refundSettingsApi, returnApi, type ReturnDetail } from '@seller-console/domain/returns';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { goBack } from '@/services/navigation';
 import { refreshTopics } from '@/services/query-cache';
 import { refuse, renderApp, serve, testAccount } from '../../../test/render-app';
 import { receivedReturn, testRefund, testRefundSettings, testReturn } from '../../../test/return-records';
@@ -144,4 +145,16 @@ describe('refund settings', () => {
     await renderApp('/settings/refunds', testAccount({}, { role: 'staff' }));
     expect(await screen.findByRole('button', { name: 'Save' })).toBeDisabled();
   });
+});
+
+test("Back from a buyer's earlier return leads to the one being decided", async () => {
+  const earlier = testReturn({ productName: 'Oak tray' }, 900);
+  const waiting = testReturn();
+  waiting.history.buyer.latestReturns = [earlier];
+  serve(returnApi.get, ({ params }) => (params.id === earlier.id ? earlier : waiting));
+  await renderApp(`/returns/${waiting.id}`);
+  fireEvent.press(await screen.findByText(/Oak tray/));
+  await shows('Return R900');
+  act(goBack);
+  await shows('Return R1001');
 });
