@@ -1,8 +1,9 @@
 import DateTimePicker from '@react-native-community/datetimepicker';
-import type { LocalDate } from '@seller-console/domain';
+import { today, type LocalDate } from '@seller-console/domain';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFormat } from '@/hooks/useFormat';
+import { useSeller } from '@/services/session-store';
 import { Icon } from '../Icon';
 import { Tappable } from '../Tappable';
 import { Text } from '../Text';
@@ -18,6 +19,7 @@ export function DateField({ value, onChange, ...field }: DateFieldProps): ReactE
   const { t } = useTranslation();
   const styles = useFieldStyles();
   const format = useFormat();
+  const { timeZone } = useSeller();
   const [picking, setPicking] = useState(false);
   return (
     <Field {...field}>
@@ -36,7 +38,7 @@ export function DateField({ value, onChange, ...field }: DateFieldProps): ReactE
           mode="date"
           // A date has no zone, so the phone's must not shift it.
           timeZoneName="UTC"
-          value={value ? new Date(value) : new Date()}
+          value={new Date(value || today(timeZone))}
           onDismiss={() => setPicking(false)}
           onValueChange={(_event, date) => {
             setPicking(false);

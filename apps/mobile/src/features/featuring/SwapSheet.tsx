@@ -4,6 +4,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Icon, Loaded, Row, Sheet, Tappable } from '@/components';
 import { useApi } from '@/hooks/useApi';
+import { useCanWrite } from '@/hooks/usePermissions';
 import { ProductLine } from './ProductLine';
 import { StockFlag } from './StockFlag';
 
@@ -16,6 +17,7 @@ interface SwapSheetProps {
 
 export function SwapSheet({ newcomerId, shelf, onSwap, onClose }: SwapSheetProps): ReactElement {
   const { t } = useTranslation();
+  const canSwap = useCanWrite('owner');
   const query = useApi(productApi.get, { params: { id: newcomerId } });
   return (
     <Sheet
@@ -30,6 +32,7 @@ export function SwapSheet({ newcomerId, shelf, onSwap, onClose }: SwapSheetProps
             <Tappable
               key={product.id}
               aria-label={t('featuring.swap.out', { name: product.name })}
+              disabled={!canSwap}
               onPress={() => onSwap(product, newcomer)}
             >
               <Row>
