@@ -34,7 +34,7 @@ export function EmptyState(props: {
   );
 }
 
-export function Skeleton({ rows = 4, height = 84 }: { rows?: number; height?: number }): ReactElement {
+function Skeleton({ rows = 4, height = 84 }: { rows?: number; height?: number }): ReactElement {
   const { t } = useTranslation();
   const backgroundColor = useTheme().border;
   return (

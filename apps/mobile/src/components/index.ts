@@ -14,6 +14,6 @@ export { Badge, ORDER_TONES, Pill } from './Pill';
 export { Screen, SplitView } from './Screen';
 export { Sheet } from './sheet/Sheet';
 export { Column, Divider, Row } from './Stack';
-export { EmptyState, Loaded, Missing, ProgressBar, Skeleton } from './States';
+export { EmptyState, Loaded, Missing, ProgressBar } from './States';
 export { Tappable } from './Tappable';
 export { Text } from './Text';

@@ -5,6 +5,8 @@ import { deviceLocale } from './device-locale';
 export interface Formats {
   /** Takes the API's decimal string. */
   money(amount: string): string;
+  /** An amount that is taken off, with its sign turned. */
+  deduction(amount: string): string;
   number(value: number): string;
   /** Takes an instant, shown in the seller's zone, or a date that is already the seller's. */
   date(when: Instant | LocalDate, pattern?: string): string;
@@ -12,6 +14,12 @@ export interface Formats {
   dateTime(when: Instant): string;
   /** How long ago, in one unit: "5 min", "3 h", "2 days". */
   since(when: Instant): string;
+}
+
+/** As text throughout, so that no digit is lost. */
+function negated(amount: string): string {
+  if (amount.startsWith('-')) return amount.slice(1);
+  return /[1-9]/.test(amount) ? `-${amount}` : amount;
 }
 
 export function formatsFor(currency: string, timeZone: string): Formats {
@@ -24,6 +32,7 @@ export function formatsFor(currency: string, timeZone: string): Formats {
     (when.includes('T') ? inZone(when, timeZone) : inZone(when, timeZone).utc()).format(pattern);
   return {
     money: (amount) => money.format(amount as Intl.StringNumericLiteral),
+    deduction: (amount) => money.format(negated(amount) as Intl.StringNumericLiteral),
     number: (value) => number.format(value),
     date,
     time: (when) => date(when, 'HH:mm'),

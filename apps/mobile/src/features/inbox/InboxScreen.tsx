@@ -1,11 +1,11 @@
 import { threadApi, threadFilter } from '@seller-console/domain/inbox';
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Column, EmptyState, List, Screen, SearchField, Segments, SplitView } from '@/components';
 import { space } from '@/constants/theme';
 import { useApi, useApiList } from '@/hooks/useApi';
-import { useDebounced } from '@/hooks/useDebounced';
 import { useLayout } from '@/hooks/useLayout';
+import { useSearch } from '@/hooks/useSearch';
 import { open, useParams, useSetParams } from '@/services/navigation';
 import { ThreadPane } from './ThreadPane';
 import { ThreadRow } from './ThreadRow';
@@ -16,8 +16,7 @@ export default function InboxScreen(): ReactElement {
   const params = useParams<'Inbox'>();
   const setParams = useSetParams<'Inbox'>();
   const filter = threadFilter.catch('all').parse(params.filter);
-  const [search, setSearch] = useState('');
-  const q = useDebounced(search.trim());
+  const { q, field: search } = useSearch();
   const threads = useApiList(threadApi.list, { query: { filter, q } }, { keepPrevious: true });
   const counts = useApi(threadApi.counts, {}).data;
 
@@ -27,7 +26,7 @@ export default function InboxScreen(): ReactElement {
     label: t(`inbox.filters.${value}`),
     count: countOf[value] || undefined,
   }));
-  const searchField = <SearchField label={t('inbox.search')} value={search} onChange={setSearch} />;
+  const searchField = <SearchField label={t('inbox.search')} {...search} />;
   const list = (
     <List
       source={threads}

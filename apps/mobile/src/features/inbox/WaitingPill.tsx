@@ -1,19 +1,16 @@
 import type { Instant } from '@seller-console/domain';
-import { useEffect, useReducer, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pill } from '@/components';
 import { useFormat } from '@/hooks/useFormat';
+import { useMinuteTick } from '@/hooks/useMinuteTick';
 
 const LATE_AFTER_MS = 24 * 3_600_000;
 
 export function WaitingPill({ since }: { since: Instant }): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
-  const [, tick] = useReducer((minutes: number) => minutes + 1, 0);
-  useEffect(() => {
-    const timer = setInterval(tick, 60_000);
-    return () => clearInterval(timer);
-  }, []);
+  useMinuteTick();
   const late = Date.now() - Date.parse(since) >= LATE_AFTER_MS;
   return (
     <Pill

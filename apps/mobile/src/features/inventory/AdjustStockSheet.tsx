@@ -2,10 +2,11 @@ import { adjustmentReason, type StockPosition } from '@seller-console/domain/inv
 import type { ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { Button, Chips, Column, confirm, Field, Loaded, Notice, QuantityField } from '@/components';
+import { Button, Chips, Column, Field, Loaded, Notice, QuantityField } from '@/components';
 import { Row, Segments, Sheet, Text, TextField } from '@/components';
 import { Bound } from '@/components/fields/Bound';
 import { useFormat } from '@/hooks/useFormat';
+import { mayDiscard } from '@/hooks/useUnsavedChanges';
 import { adjustmentMode, type AdjustmentMode } from './adjustment';
 import { AdjustmentPreview } from './AdjustmentPreview';
 import { StockPill } from './StockPill';
@@ -104,13 +105,7 @@ function OpenSheet({ productId, onClose }: { productId: string; onClose(): void 
   async function close(): Promise<void> {
     const { quantity, note } = form.getValues();
     const untouched = Number.isNaN(quantity) && note === '';
-    const question = {
-      title: t('common.discard.title'),
-      message: t('common.discard.message'),
-      confirmLabel: t('common.discard.confirm'),
-      cancelLabel: t('common.discard.keep'),
-    };
-    if (untouched || (await confirm(question))) onClose();
+    if (untouched || (await mayDiscard())) onClose();
   }
   const ready = counting ? basis : position.data;
   const footer = (

@@ -4,8 +4,8 @@ import { useTranslation } from 'react-i18next';
 import { Button, EmptyState, List, Screen, SearchField, Segments } from '@/components';
 import { SheetButtons } from '@/features/sheets';
 import { useApi, useApiList } from '@/hooks/useApi';
-import { useDebounced } from '@/hooks/useDebounced';
 import { useFormat } from '@/hooks/useFormat';
+import { useSearch } from '@/hooks/useSearch';
 import { open, useParams, useSetParams } from '@/services/navigation';
 import { AdjustStockSheet } from './AdjustStockSheet';
 import { InventoryRow } from './InventoryRow';
@@ -52,9 +52,8 @@ export default function InventoryScreen(): ReactElement {
   const { number } = useFormat();
   const low = useParams<'Inventory'>().filter === 'low';
   const setParams = useSetParams<'Inventory'>();
-  const [search, setSearch] = useState('');
   const [adjusting, setAdjusting] = useState<string | null>(null);
-  const q = useDebounced(search.trim());
+  const { q, field: search } = useSearch();
   const list = useApiList(inventoryApi.list, { query: { q, low } }, { keepPrevious: true });
   const counts = useApi(inventoryApi.counts, {}).data;
 
@@ -78,7 +77,7 @@ export default function InventoryScreen(): ReactElement {
           onChange={(next) => setParams({ filter: next ? 'low' : undefined })}
         />
       }
-      toolbar={<SearchField label={t('inventory.search')} value={search} onChange={setSearch} />}
+      toolbar={<SearchField label={t('inventory.search')} {...search} />}
     >
       <List
         key={String(low)}

@@ -9,7 +9,7 @@ import {
   type OfferFields,
 } from '@seller-console/domain/offers';
 import type { Product } from '@seller-console/domain/products';
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { AmountField, Button, Chips, DateField, Fact, QuantityField, Row, Sheet } from '@/components';
@@ -27,7 +27,6 @@ export function OfferSheet({ product, onClose }: { product: Product; onClose(): 
   const { t } = useTranslation();
   const format = useFormat();
   const { currency, timeZone } = useSeller();
-  const [opening, setOpening] = useState(0);
   const startsAt = today(timeZone);
   const form = useForm<OfferFields>({
     resolver,
@@ -70,13 +69,10 @@ export function OfferSheet({ product, onClose }: { product: Product; onClose(): 
 
   async function close(): Promise<void> {
     if (!isDirty || (await mayDiscard())) onClose();
-    // A sheet that was swiped away is already gone, and has to be shown afresh.
-    else setOpening(opening + 1);
   }
 
   return (
     <Sheet
-      key={opening}
       visible
       title={t('offers.new')}
       onClose={close}

@@ -3,8 +3,9 @@ import { cancellation, orderApi } from '@seller-console/domain/orders';
 import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { Button, Chips, Column, Sheet, Text, TextField } from '@/components';
+import { Button, Sheet, Text } from '@/components';
 import { Bound, showRefusal } from '@/components/fields/Bound';
+import { PresetField } from '@/components/fields/PresetField';
 import { useAction } from '@/hooks/useAction';
 import { toast } from '@/services/toast';
 import type { OrderSheetProps } from './ShipSheet';
@@ -51,16 +52,12 @@ export function CancelSheet({ order, visible, onClose }: OrderSheetProps): React
       <Text>{t(order.status === 'processing' ? 'orders.cancel.processing' : 'orders.cancel.placed')}</Text>
       <Bound control={form.control} name="reason">
         {(field) => (
-          <Column>
-            <Chips
-              wrap
-              label={t('orders.cancel.presets')}
-              options={presets}
-              value={field.value}
-              onChange={field.onChange}
-            />
-            <TextField {...field} multiline label={t('orders.cancel.reason')} />
-          </Column>
+          <PresetField
+            label={t('orders.cancel.reason')}
+            presets={presets}
+            presetsLabel={t('orders.cancel.presets')}
+            {...field}
+          />
         )}
       </Bound>
     </Sheet>

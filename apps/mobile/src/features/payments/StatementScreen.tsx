@@ -1,7 +1,6 @@
 import { invalidInput } from '@seller-console/domain';
 import { statementApi, statementRange } from '@seller-console/domain/payments';
 import type { LedgerKind, Statement, StatementLine } from '@seller-console/domain/payments';
-import { useMutation } from '@tanstack/react-query';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button, Card, Divider, EmptyState, Screen, Text, type IconName } from '@/components';
@@ -9,9 +8,9 @@ import type { ToneName } from '@/constants/theme';
 import { useApi, useApiList } from '@/hooks/useApi';
 import { useFormat } from '@/hooks/useFormat';
 import { useLayout } from '@/hooks/useLayout';
+import { useTask } from '@/hooks/useTask';
 import { open } from '@/services/navigation';
 import { useSeller } from '@/services/session-store';
-import { toast } from '@/services/toast';
 import { MoneyRow } from './MoneyRow';
 import { describeOrder, exportStatement, printStatement } from './statement-documents';
 import { presetRange, StatementDays } from './StatementDays';
@@ -75,9 +74,8 @@ export default function StatementScreen(): ReactElement {
   const { data: statement } = useApi(statementApi.summary, { query: range }, { enabled });
   const lines = useApiList(statementApi.lines, { query: range }, { enabled });
 
-  const onError = (failure: Error): void => toast.error(failure);
-  const saving = useMutation({ mutationFn: () => exportStatement(range), onError });
-  const printing = useMutation({ mutationFn: () => printStatement(range, businessName, format), onError });
+  const saving = useTask(() => exportStatement(range));
+  const printing = useTask(() => printStatement(range, businessName, format));
   const button = { grow: !wide, disabled: !enabled, writes: 'anyone' } as const;
   return (
     <Screen
@@ -90,15 +88,15 @@ export default function StatementScreen(): ReactElement {
             kind="outline"
             icon="print-outline"
             label={t('payments.statement.print')}
-            busy={printing.isPending}
-            onPress={() => printing.mutate()}
+            busy={printing.busy}
+            onPress={printing.start}
           />
           <Button
             {...button}
             icon="download-outline"
             label={t('payments.statement.export')}
-            busy={saving.isPending}
-            onPress={() => saving.mutate()}
+            busy={saving.busy}
+            onPress={saving.start}
           />
         </>
       }

@@ -2,12 +2,6 @@ import type { ReactElement } from 'react';
 import { Fact } from '@/components';
 import { useFormat } from '@/hooks/useFormat';
 
-/** The API's amount with its sign turned, as text throughout so that no digit is lost. */
-function negated(amount: string): string {
-  if (amount.startsWith('-')) return amount.slice(1);
-  return /[1-9]/.test(amount) ? `-${amount}` : amount;
-}
-
 /** One step of a sum. A step that is `less` shows with its minus sign, so the column adds up as it reads. */
 export function Step(props: {
   label: string;
@@ -16,6 +10,6 @@ export function Step(props: {
   total?: boolean;
 }): ReactElement {
   const { label, amount, less, total } = props;
-  const value = useFormat().money(less ? negated(amount) : amount);
-  return <Fact label={label} value={value} total={total} />;
+  const { money, deduction } = useFormat();
+  return <Fact label={label} value={less ? deduction(amount) : money(amount)} total={total} />;
 }

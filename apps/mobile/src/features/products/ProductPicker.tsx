@@ -1,11 +1,11 @@
 import { productApi, type Product, type ProductStatus } from '@seller-console/domain/products';
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button, Column, Loaded, Row, SearchField, Sheet, Tappable, Text } from '@/components';
-import { MediaImage } from '@/features/media';
+import { Button, Loaded, SearchField, Sheet, Tappable, Text } from '@/components';
+import { PictureLine } from '@/features/media';
 import { useApiList } from '@/hooks/useApi';
-import { useDebounced } from '@/hooks/useDebounced';
 import { useFormat } from '@/hooks/useFormat';
+import { useSearch } from '@/hooks/useSearch';
 
 interface PickerProps {
   visible: boolean;
@@ -21,8 +21,7 @@ interface PickerProps {
 function Matches({ status, featured, onPick }: PickerProps): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
-  const [search, setSearch] = useState('');
-  const q = useDebounced(search.trim());
+  const { q, field: search } = useSearch();
   const products = useApiList(
     productApi.list,
     { query: { q, status, featured, limit: 20 } },
@@ -30,25 +29,20 @@ function Matches({ status, featured, onPick }: PickerProps): ReactElement {
   );
   const choice = (product: Product): ReactElement => (
     <Tappable key={product.id} onPress={() => onPick(product)}>
-      <Row gap="md">
-        <MediaImage id={product.imageIds[0]} size={48} />
-        <Column gap="none" grow>
-          <Text variant="strong" numberOfLines={2}>
-            {product.name}
-          </Text>
-          <Text variant="caption" numberOfLines={1}>
-            {product.sku} · {t('products.stock.enough', { units: format.number(product.stock) })}
-          </Text>
-        </Column>
+      <PictureLine
+        imageId={product.imageIds[0]}
+        title={product.name}
+        caption={`${product.sku} · ${t('products.stock.enough', { units: format.number(product.stock) })}`}
+      >
         <Text variant="strong" ink="navy">
           {format.money(product.unitPrice)}
         </Text>
-      </Row>
+      </PictureLine>
     </Tappable>
   );
   return (
     <>
-      <SearchField label={t('products.search')} value={search} onChange={setSearch} />
+      <SearchField label={t('products.search')} {...search} />
       <Loaded query={products}>
         {() =>
           products.items.length > 0 ? (

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Card, Column, Row, Tappable, Text } from '@/components';
 import { size, space } from '@/constants/theme';
-import { MediaImage } from '@/features/media';
+import { MediaImage, PictureLine } from '@/features/media';
 import { useFormat } from '@/hooks/useFormat';
 import { useLayout } from '@/hooks/useLayout';
 import { themedStyles } from '@/hooks/useTheme';
@@ -52,17 +52,12 @@ function TableFacts({ product, category }: RowProps): ReactElement {
   const format = useFormat();
   return (
     <Row gap="lg">
-      <Row gap="md" style={styles.product}>
-        <MediaImage id={product.imageIds[0]} size={48} />
-        <Column gap="none" grow>
-          <Text variant="strong" numberOfLines={2}>
-            {product.name}
-          </Text>
-          <Text variant="caption" numberOfLines={1}>
-            {product.sku}
-          </Text>
-        </Column>
-      </Row>
+      <PictureLine
+        imageId={product.imageIds[0]}
+        title={product.name}
+        caption={product.sku}
+        style={styles.product}
+      />
       <Text ink="purple" numberOfLines={2} style={styles.category}>
         {category}
       </Text>

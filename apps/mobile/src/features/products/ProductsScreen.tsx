@@ -14,8 +14,8 @@ import {
 } from '@/components';
 import { FeaturedToggle, useFeatureProducts } from '@/features/featuring';
 import { useApi, useApiList } from '@/hooks/useApi';
-import { useDebounced } from '@/hooks/useDebounced';
 import { useLayout } from '@/hooks/useLayout';
+import { useSearch } from '@/hooks/useSearch';
 import { open, useParams, useSetParams } from '@/services/navigation';
 import { countFor, filterNamed, FILTERS, queryFor, type Filter } from './filters';
 import { ColumnHeadings, ProductRow } from './ProductRow';
@@ -89,8 +89,7 @@ export default function ProductsScreen(): ReactElement {
   const { desktop } = useLayout();
   const filter = filterNamed(useParams<'Products'>().filter);
   const setParams = useSetParams<'Products'>();
-  const [search, setSearch] = useState('');
-  const q = useDebounced(search.trim());
+  const { q, field: search } = useSearch();
   const products = useApiList(productApi.list, { query: { q, ...queryFor(filter) } }, { keepPrevious: true });
   const counts = useApi(productApi.counts, {}).data;
   const categories = useApi(categoryApi.list, {}).data?.items;
@@ -100,7 +99,7 @@ export default function ProductsScreen(): ReactElement {
 
   const setFilter = (next: Filter): void => setParams({ filter: next === 'all' ? undefined : next });
   function showAll(): void {
-    setSearch('');
+    search.onChange('');
     setFilter('all');
   }
 
@@ -136,7 +135,7 @@ export default function ProductsScreen(): ReactElement {
   const toolbar = (
     <>
       <Row>
-        <SearchField grow label={t('products.search')} value={search} onChange={setSearch} />
+        <SearchField grow label={t('products.search')} {...search} />
         {chosen === null && Boolean(counts?.active) && (
           <Button
             kind="outline"

@@ -3,8 +3,9 @@ import { returnApi, returnEnding, type ReturnRequest } from '@seller-console/dom
 import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { Button, Chips, Sheet, TextField } from '@/components';
+import { Button, Sheet } from '@/components';
 import { Bound } from '@/components/fields/Bound';
+import { PresetField } from '@/components/fields/PresetField';
 import { useAction } from '@/hooks/useAction';
 import { toast } from '@/services/toast';
 import { reportFailedDecision, type DecisionSheetProps } from './decision-sheets';
@@ -51,10 +52,13 @@ export function EndSheet({
     >
       <Bound control={form.control} name="reason">
         {(field) => (
-          <>
-            <Chips wrap label={t('returns.end.presets')} options={presets} {...field} />
-            <TextField multiline label={t('returns.end.reason')} hint={t('returns.end.hint')} {...field} />
-          </>
+          <PresetField
+            label={t('returns.end.reason')}
+            hint={t('returns.end.hint')}
+            presets={presets}
+            presetsLabel={t('returns.end.presets')}
+            {...field}
+          />
         )}
       </Bound>
     </Sheet>

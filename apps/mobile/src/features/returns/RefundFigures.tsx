@@ -8,15 +8,15 @@ import { useFormat } from '@/hooks/useFormat';
 /** How the maximum is reached. */
 export function CapBreakdown({ item }: { item: ReturnDetail }): ReactElement {
   const { t } = useTranslation();
-  const { money, number } = useFormat();
+  const { money, deduction, number } = useFormat();
   const { basis, value, fee, earlier } = item.cap;
-  const deduction = (label: string, amount: string): ReactElement | false =>
-    toMinor(amount, item.currency) > 0 && <Fact label={label} value={money(`-${amount}`)} />;
+  const less = (label: string, amount: string): ReactElement | false =>
+    toMinor(amount, item.currency) > 0 && <Fact label={label} value={deduction(amount)} />;
   return (
     <Column gap="sm">
       <Fact label={t(`returns.cap.${basis}`)} value={money(value)} />
-      {deduction(t('returns.cap.fee', { percent: number(Number(item.restockingFeePct)) }), fee)}
-      {deduction(t('returns.cap.earlier'), earlier)}
+      {less(t('returns.cap.fee', { percent: number(Number(item.restockingFeePct)) }), fee)}
+      {less(t('returns.cap.earlier'), earlier)}
       <Divider />
       <Fact total label={t('returns.cap.max')} value={money(item.maxRefund)} />
     </Column>

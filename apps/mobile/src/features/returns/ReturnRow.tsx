@@ -1,9 +1,9 @@
 import { isWaiting, type ReturnSummary } from '@seller-console/domain/returns';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Card, Checkbox, Column, Divider, Icon, Row, Text } from '@/components';
+import { Card, Checkbox, Divider, Icon, Row, Text } from '@/components';
 import { space } from '@/constants/theme';
-import { MediaImage } from '@/features/media';
+import { PictureLine } from '@/features/media';
 import { useFormat } from '@/hooks/useFormat';
 import { open } from '@/services/navigation';
 import { ReturnPill } from './ReturnLines';
@@ -43,20 +43,15 @@ export function ReturnRow({ item, selection }: ReturnRowProps): ReactElement {
           </Text>
           <ReturnPill status={item.status} />
         </Row>
-        <Row gap="md">
-          <MediaImage id={item.photoIds[0] ?? item.productImageId} size={48} />
-          <Column gap="none" grow>
-            <Text variant="strong" numberOfLines={2}>
-              {t('returns.goods', { qty: format.number(item.qty), name: item.productName })}
-            </Text>
-            <Text variant="caption" numberOfLines={1}>
-              {item.reason}
-            </Text>
-          </Column>
+        <PictureLine
+          imageId={item.photoIds[0] ?? item.productImageId}
+          title={t('returns.goods', { qty: format.number(item.qty), name: item.productName })}
+          caption={item.reason}
+        >
           <Text variant="heading" ink="navy">
             {format.money(item.value)}
           </Text>
-        </Row>
+        </PictureLine>
         <Divider />
         <Row>
           <Icon name="business-outline" size={16} />

@@ -3,7 +3,8 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button, EmptyState, IconButton, List, Row, Screen, SearchField, Segments } from '@/components';
 import { useApi, useApiList } from '@/hooks/useApi';
-import { useDebounced } from '@/hooks/useDebounced';
+import { useMinuteTick } from '@/hooks/useMinuteTick';
+import { useSearch } from '@/hooks/useSearch';
 import { open, useParams, useSetParams } from '@/services/navigation';
 import { toast } from '@/services/toast';
 import { ApproveSheet } from './ApproveSheet';
@@ -16,12 +17,12 @@ export default function ReturnsScreen(): ReactElement {
   const params = useParams<'Returns'>();
   const setParams = useSetParams<'Returns'>();
   const segment = SEGMENTS.find((name) => name === params.status) ?? 'requested';
-  const [search, setSearch] = useState('');
-  const q = useDebounced(search.trim());
+  const { q, field: search } = useSearch();
   const status = segment === 'all' ? undefined : segment;
   const list = useApiList(returnApi.list, { query: { status, q } }, { keepPrevious: true });
   const counts = useApi(returnApi.counts, {}).data;
 
+  useMinuteTick();
   const [ticked, setTicked] = useState<string[] | null>(null);
   const [approving, setApproving] = useState(false);
   const waiting = list.items.filter((item) => item.status === 'requested').map((item) => item.id);
@@ -86,7 +87,7 @@ export default function ReturnsScreen(): ReactElement {
       }
       toolbar={
         <Row>
-          <SearchField grow label={t('returns.list.search')} value={search} onChange={setSearch} />
+          <SearchField grow label={t('returns.list.search')} {...search} />
           {selecting && <Button kind="outline" label={t('common.cancel')} onPress={() => setTicked(null)} />}
           {!selecting && segment === 'requested' && waiting.length > 1 && (
             <Button

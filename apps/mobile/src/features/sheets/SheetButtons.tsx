@@ -1,26 +1,23 @@
 import { today } from '@seller-console/domain';
 import { sheetApi } from '@seller-console/domain/sheets';
-import { useMutation } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button, IconButton } from '@/components';
 import { useLayout } from '@/hooks/useLayout';
+import { useTask } from '@/hooks/useTask';
 import { api } from '@/services/api';
 import { saveCsv } from '@/services/documents';
 import { open } from '@/services/navigation';
 import { useSeller } from '@/services/session-store';
-import { toast } from '@/services/toast';
 
 /** Export and Import, for a screen's header. */
 export function SheetButtons(): ReactElement {
   const { t } = useTranslation();
   const { timeZone } = useSeller();
   const Control = useLayout().wide ? Button : IconButton;
-  const download = useMutation({
-    mutationFn: async () =>
-      saveCsv(`products-${today(timeZone)}.csv`, String(await api(sheetApi.export, {}))),
-    onError: (error) => toast.error(error),
-  });
+  const download = useTask(async () =>
+    saveCsv(`products-${today(timeZone)}.csv`, String(await api(sheetApi.export, {}))),
+  );
   return (
     <>
       <Control
@@ -28,8 +25,8 @@ export function SheetButtons(): ReactElement {
         icon="download-outline"
         label={t('sheets.export')}
         writes="anyone"
-        disabled={download.isPending}
-        onPress={() => download.mutate()}
+        disabled={download.busy}
+        onPress={download.start}
       />
       <Control
         kind="header"

@@ -2,7 +2,8 @@ import { countryName, toMinor } from '@seller-console/domain';
 import type { OrderStanding } from '@seller-console/domain/orders';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button, Card, Column, Divider, Fact, Icon, LinkRow, Row, Text } from '@/components';
+import { Button, Card, Column, Divider, Fact, LinkRow, Text } from '@/components';
+import { TimelineEntry, type TimelineMark } from '@/components/TimelineEntry';
 import { MessageBuyerButton } from '@/features/inbox';
 import { useFormat } from '@/hooks/useFormat';
 import { open } from '@/services/navigation';
@@ -46,19 +47,18 @@ export function PaymentCard({ order }: Props): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
   const { payout, status, currency } = order;
-  const isZero = (amount: string): boolean => toMinor(amount, currency) === 0;
-  const less = (amount: string): string => format.money(isZero(amount) ? amount : `-${amount}`);
+
   return (
     <Card title={t('orders.detail.payment')} icon="wallet-outline" tone="green">
       <Column gap="sm">
         <Fact label={t('orders.detail.subtotal')} value={format.money(order.subtotal)} />
         {status === 'cancelled' ? (
-          <Fact label={t('orders.status.cancelled')} value={less(order.subtotal)} />
+          <Fact label={t('orders.status.cancelled')} value={format.deduction(order.subtotal)} />
         ) : (
-          <Fact label={t('orders.detail.fee')} value={less(order.feeAmount)} />
+          <Fact label={t('orders.detail.fee')} value={format.deduction(order.feeAmount)} />
         )}
-        {!isZero(order.refundedAmount) && (
-          <Fact label={t('orders.detail.refunds')} value={less(order.refundedAmount)} />
+        {toMinor(order.refundedAmount, currency) !== 0 && (
+          <Fact label={t('orders.detail.refunds')} value={format.deduction(order.refundedAmount)} />
         )}
         <Divider />
         <Fact total label={t('orders.detail.due')} value={format.money(order.payoutAmount)} />
@@ -117,23 +117,20 @@ export function ShippingCard({ order, onCorrect }: Props & { onCorrect(): void }
   );
 }
 
+const DONE: TimelineMark = { name: 'checkmark', tone: 'navy' };
+const CANCELLED: TimelineMark = { name: 'close', tone: 'red' };
+
 export function HistoryCard({ order }: Props): ReactElement {
   const { t } = useTranslation();
-  const format = useFormat();
   return (
     <Card title={t('orders.detail.history')} icon="time-outline" tone="orange">
-      {order.timeline.map(({ event, actor, note, at }, index) => (
-        <Row key={index} align="flex-start">
-          <Icon
-            name={event === 'cancelled' ? 'close-circle' : 'checkmark-circle'}
-            ink={event === 'cancelled' ? 'red' : 'navy'}
-          />
-          <Column gap="none" grow>
-            <Text variant="strong">{t(`orders.events.${event}`)}</Text>
-            {note !== null && <Text selectable>{note}</Text>}
-            <Text variant="caption">{`${format.dateTime(at)} · ${actor}`}</Text>
-          </Column>
-        </Row>
+      {order.timeline.map(({ event, ...entry }, index) => (
+        <TimelineEntry
+          key={index}
+          mark={event === 'cancelled' ? CANCELLED : DONE}
+          title={t(`orders.events.${event}`)}
+          entry={entry}
+        />
       ))}
     </Card>
   );

@@ -4,12 +4,12 @@ import {
   type ListedOrder,
   type SeenOrder,
 } from '@seller-console/domain/orders';
-import { useMutation } from '@tanstack/react-query';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button, IconButton, LinkRow, Row, Sheet, Text } from '@/components';
 import { useAction } from '@/hooks/useAction';
 import { useFormat } from '@/hooks/useFormat';
+import { useTask } from '@/hooks/useTask';
 import { api } from '@/services/api';
 import { printPage } from '@/services/documents';
 import { open } from '@/services/navigation';
@@ -79,13 +79,10 @@ export function BatchBar({ view, shown, hasMore, selection }: BatchBarProps): Re
     selection.replace(unchanged);
   }
 
-  const selectInStock = useMutation({
-    mutationFn: async () => {
-      const covered = (await api(orderBatchApi.inStock, { query })).orders;
-      if (covered.length === 0) toast.info(t('orders.selection.noneInStock'));
-      selectMany(covered);
-    },
-    onError: (error) => toast.error(error),
+  const selectInStock = useTask(async () => {
+    const covered = (await api(orderBatchApi.inStock, { query })).orders;
+    if (covered.length === 0) toast.info(t('orders.selection.noneInStock'));
+    selectMany(covered);
   });
 
   const accept = useAction(orderBatchApi.accept, {
@@ -122,8 +119,8 @@ export function BatchBar({ view, shown, hasMore, selection }: BatchBarProps): Re
               icon="checkmark-done-outline"
               writes="member"
               label={t('orders.selection.inStock')}
-              busy={selectInStock.isPending}
-              onPress={() => selectInStock.mutate()}
+              busy={selectInStock.busy}
+              onPress={selectInStock.start}
             />
           ) : (
             <Button

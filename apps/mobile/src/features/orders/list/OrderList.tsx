@@ -1,10 +1,11 @@
 import type { ListedOrder, orderApi } from '@seller-console/domain/orders';
 import type { FlashListRef } from '@shopify/flash-list';
-import { useEffect, useReducer, useRef, type ReactElement } from 'react';
+import { useEffect, useRef, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button, EmptyState, List } from '@/components';
 import type { ApiList } from '@/hooks/useApi';
 import { useLayout } from '@/hooks/useLayout';
+import { useMinuteTick } from '@/hooks/useMinuteTick';
 import { open } from '@/services/navigation';
 import { useShortcuts } from '../useShortcuts';
 import type { OrderWork } from '../useOrderWork';
@@ -38,21 +39,12 @@ function NoOrders({ view }: { view: OrderView }): ReactElement {
   );
 }
 
-/** Keeps the waiting times current. */
-function useRedrawEachMinute(): void {
-  const [, redraw] = useReducer((minutes: number) => minutes + 1, 0);
-  useEffect(() => {
-    const timer = setInterval(redraw, 60_000);
-    return () => clearInterval(timer);
-  }, []);
-}
-
 export function OrderList({ list, view, work, selection }: OrderListProps): ReactElement {
   const { desktop } = useLayout();
   const { items, isPlaceholderData } = list;
   const { openId, setOpenId } = view;
   const scroller = useRef<FlashListRef<ListedOrder>>(null);
-  useRedrawEachMinute();
+  useMinuteTick();
 
   // The first order is opened by its id, so that a change to the list never swaps the order under a key press.
   const toOpen = desktop && !openId && !isPlaceholderData ? items[0]?.id : undefined;

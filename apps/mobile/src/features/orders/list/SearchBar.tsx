@@ -1,15 +1,14 @@
 import { countryName, today } from '@seller-console/domain';
 import { orderApi } from '@seller-console/domain/orders';
-import { useMutation } from '@tanstack/react-query';
 import { useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { TextInput } from 'react-native';
 import { Button, Column, IconButton, Row, SearchField, Text } from '@/components';
 import { useFormat } from '@/hooks/useFormat';
+import { useTask } from '@/hooks/useTask';
 import { api } from '@/services/api';
 import { saveCsv } from '@/services/documents';
 import { useSeller } from '@/services/session-store';
-import { toast } from '@/services/toast';
 import { useShortcuts } from '../useShortcuts';
 import { FilterSheet } from './FilterSheet';
 import { NO_NARROWING, type OrderView } from './useOrderView';
@@ -22,14 +21,12 @@ export function SearchBar({ view }: { view: OrderView }): ReactElement {
   const [filtering, setFiltering] = useState(false);
   useShortcuts({ '/': () => field.current?.focus() });
 
-  const exporting = useMutation({
-    mutationFn: async () =>
-      saveCsv(
-        `orders-${view.segment}-${today(timeZone)}.csv`,
-        (await api(orderApi.export, { query: view.filter })) as string,
-      ),
-    onError: (error) => toast.error(error),
-  });
+  const exporting = useTask(async () =>
+    saveCsv(
+      `orders-${view.segment}-${today(timeZone)}.csv`,
+      (await api(orderApi.export, { query: view.filter })) as string,
+    ),
+  );
 
   const { from, to, country } = view.filter;
   const applied = [
@@ -41,13 +38,7 @@ export function SearchBar({ view }: { view: OrderView }): ReactElement {
   return (
     <Column gap="none">
       <Row>
-        <SearchField
-          grow
-          ref={field}
-          label={t('orders.search')}
-          value={view.search}
-          onChange={view.setSearch}
-        />
+        <SearchField grow ref={field} label={t('orders.search')} {...view.search} />
         <IconButton
           kind="outline"
           icon="options-outline"
@@ -60,8 +51,8 @@ export function SearchBar({ view }: { view: OrderView }): ReactElement {
           icon="download-outline"
           writes="anyone"
           label={t('orders.export')}
-          disabled={exporting.isPending}
-          onPress={() => exporting.mutate()}
+          disabled={exporting.busy}
+          onPress={exporting.start}
         />
       </Row>
       {applied.length > 0 && (

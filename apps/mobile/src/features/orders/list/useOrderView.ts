@@ -1,6 +1,5 @@
 import { orderFilter, type OrderFilter, type OrderStatus } from '@seller-console/domain/orders';
-import { useState } from 'react';
-import { useDebounced } from '@/hooks/useDebounced';
+import { useSearch, type Search } from '@/hooks/useSearch';
 import { useParams, useSetParams } from '@/services/navigation';
 
 export const SEGMENTS = ['placed', 'processing', 'shipped', 'delivered', 'cancelled', 'all'] as const;
@@ -12,13 +11,12 @@ export const NO_NARROWING: Narrowing = { from: undefined, to: undefined, country
 /** Which orders the list shows. All but the search text is in the URL. */
 export interface OrderView {
   segment: Segment;
-  search: string;
+  search: Search['field'];
   filter: OrderFilter;
   /** Changes whenever the filter does. */
   key: string;
   openId: string | undefined;
   showSegment(segment: Segment): void;
-  setSearch(text: string): void;
   narrow(narrowing: Narrowing): void;
   setOpenId(id: string | undefined): void;
 }
@@ -26,13 +24,12 @@ export interface OrderView {
 export function useOrderView(): OrderView {
   const params = useParams<'Orders'>();
   const setParams = useSetParams<'Orders'>();
-  const [search, setSearch] = useState('');
-  const q = useDebounced(search.trim()) || undefined;
+  const { q, field: search } = useSearch();
   const segment = SEGMENTS.find((name) => name === params.status) ?? 'placed';
   const valid = (name: keyof Narrowing) => orderFilter.shape[name].safeParse(params[name]).data;
   const filter = {
     status: segment === 'all' ? undefined : segment,
-    q,
+    q: q || undefined,
     from: valid('from'),
     to: valid('to'),
     country: valid('country'),
@@ -44,7 +41,6 @@ export function useOrderView(): OrderView {
     key: JSON.stringify(filter),
     openId: params.id,
     showSegment: (status) => setParams({ status, id: undefined }),
-    setSearch,
     narrow: (narrowing) => setParams({ ...narrowing, id: undefined }),
     setOpenId: (id) => setParams({ id }),
   };
