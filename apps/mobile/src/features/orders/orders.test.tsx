@@ -161,3 +161,11 @@ test('a packing slip keeps names as text and shows no prices', () => {
   expect(page).toContain('&#60;b&#62;x&#60;/b&#62;');
   expect(page).not.toContain('30.00');
 });
+
+test('a changed order cannot be ticked into a batch unseen', async () => {
+  serveList([anOrder(11, { revision: 2 })]);
+  await renderApp('/orders');
+  await press('Select order #11', 'checkbox');
+  expect(await screen.findByText(/left out because the buyer changed it/)).toBeOnTheScreen();
+  expect(screen.getByRole('checkbox', { name: 'Select order #11' })).not.toBeChecked();
+});

@@ -18,6 +18,7 @@ import {
 import { space } from '@/constants/theme';
 import { MediaImage } from '@/features/media';
 import { useFormat } from '@/hooks/useFormat';
+import { toast } from '@/services/toast';
 import { useCounted } from '../useCounted';
 import type { OrderWork } from '../useOrderWork';
 import type { Selection } from './useSelection';
@@ -75,6 +76,12 @@ export function OrderCard(props: OrderCardProps): ReactElement {
   const counted = useCounted();
   const { number, status, firstItemName: name } = order;
   const placed = status === 'placed';
+  const changed = placed && order.revision > 1;
+  // A batch accepts without showing quantities, so a changed order joins it only while it is open.
+  const toggle = (wanted: boolean): void =>
+    wanted && changed && !isOpen
+      ? toast.info(t('orders.selection.changed', { count: 1 }))
+      : selection?.toggle(order);
   const size = [order.lineCount > 1 && counted('lines', order.lineCount), counted('units', order.units)];
 
   return (
@@ -100,7 +107,7 @@ export function OrderCard(props: OrderCardProps): ReactElement {
           <Checkbox
             label={t('orders.select', { number })}
             value={selection.has(order.id)}
-            onChange={() => selection.toggle(order)}
+            onChange={toggle}
           />
         )}
         <Row wrap grow gap="xs">
@@ -113,7 +120,7 @@ export function OrderCard(props: OrderCardProps): ReactElement {
           {order.shortProducts > 0 && (
             <Pill label={t('orders.short')} tone="red" icon="alert-circle-outline" />
           )}
-          {placed && order.revision > 1 && <Pill label={t('orders.changed')} tone="amber" />}
+          {changed && <Pill label={t('orders.changed')} tone="amber" />}
         </Row>
         {(placed || status === 'processing') && <NextStep {...props} />}
       </Row>
