@@ -44,7 +44,7 @@ export function ApproveSheet({
       writes="member"
       label={t('returns.approve.confirm', { count })}
       busy={approve.isPending}
-      disabled={settings.isLoading}
+      disabled={settings.isLoading || count === 0}
       onPress={() => approve.mutate({ body: { ids, instructions } })}
     />
   );
