@@ -76,14 +76,17 @@ export function PricingCard({
   control,
   readOnly,
   stockDelta,
-}: CardProps & { stockDelta: number }): ReactElement {
+  stockNow,
+}: CardProps & { stockDelta: number; stockNow: number }): ReactElement {
   const { t } = useTranslation();
   const { currency } = useSeller();
-  const units = useFormat().number(Math.abs(stockDelta));
+  const { number } = useFormat();
+  // The stock may have moved since the typing began, so the result can differ from what was typed.
+  const figures = { units: number(Math.abs(stockDelta)), stock: number(stockNow + stockDelta) };
   const stockHint =
     stockDelta === 0
       ? undefined
-      : t(stockDelta > 0 ? 'products.editor.stockAdds' : 'products.editor.stockRemoves', { units });
+      : t(stockDelta > 0 ? 'products.editor.stockAdds' : 'products.editor.stockRemoves', figures);
   const quantity = (name: 'moq' | 'stock' | 'lowStockThreshold', hint?: string): ReactElement => (
     <Bound control={control} name={name}>
       {(field) => (

@@ -100,7 +100,7 @@ export function ProductEditor({ product }: { product?: Product }): ReactElement 
       >
         <Column grow={desktop}>
           <DetailsCard {...fields} />
-          <PricingCard {...fields} stockDelta={stockDelta} />
+          <PricingCard {...fields} stockDelta={stockDelta} stockNow={product?.stock ?? 0} />
         </Column>
         <Column grow={desktop}>
           <PhotosCard control={form.control} onBusyChange={setUploading} />

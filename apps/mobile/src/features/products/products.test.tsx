@@ -1,6 +1,7 @@
 import { movementApi, type StockMovement } from '@seller-console/domain/inventory';
 import { categoryApi, productApi } from '@seller-console/domain/products';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { refreshTopics } from '@/services/query-cache';
 import { fakeSocket } from '../../../test/fake-socket';
 import { press, typeInto } from '../../../test/gestures';
 import { KITCHEN, testProduct } from '../../../test/products';
@@ -112,4 +113,15 @@ test('staff can read a product but not change it', async () => {
   await screen.findByText('Only the owner can change products.');
   for (const name of ['Pause', 'Delete', 'Add photos'])
     expect(screen.getByRole('button', { name })).toBeDisabled();
+});
+
+test('a sale made while the stock is being edited shows in what saving will come to', async () => {
+  const product = testProduct({ stock: 10 });
+  serve(productApi.get, product);
+  await renderApp(`/products/${product.id}`);
+  await typeInto('Stock', '15');
+  await screen.findByText('Saving adds 5, making 15.');
+  serve(productApi.get, { ...product, stock: 4 });
+  await act(() => refreshTopics(['products']));
+  expect(await screen.findByText('Saving adds 5, making 9.')).toBeOnTheScreen();
 });
