@@ -15,3 +15,28 @@ test('every screen has an address, and Back and reload work', async () => {
   await page.reload();
   await expect(heading('Orders')).toBeVisible();
 });
+
+test('a browser reloads offline, and opens a screen that it has not shown before', async () => {
+  const page = await app.open(await app.newSeller(), '/', { serviceWorkers: 'allow' });
+  await expect(page.getByText("Today's sales")).toBeVisible();
+  await page.waitForFunction(() => navigator.serviceWorker.controller);
+  await page.context().setOffline(true);
+  await page.reload();
+  await expect(page.getByText("Today's sales")).toBeVisible();
+  await expect(page.getByText('Showing saved data.')).toBeVisible();
+  await page.getByRole('link', { name: 'Products' }).click();
+  await expect(page.getByText('Not available offline')).toBeVisible();
+});
+
+test('a form is checked without breaking the content policy', async () => {
+  const page = await app.open(null, '/api/health');
+  const violations: string[] = [];
+  await page.exposeFunction('noteViolation', (directive: string) => violations.push(directive));
+  await page.addInitScript(
+    `addEventListener('securitypolicyviolation', (event) => noteViolation(event.violatedDirective))`,
+  );
+  await page.goto('/');
+  await page.getByRole('button', { name: 'Sign in', exact: true }).click();
+  await page.getByLabel('Password', { exact: true }).pressSequentially('a long password');
+  expect(violations).toEqual([]);
+});

@@ -78,7 +78,7 @@ function buildWeb(version) {
 }
 
 const parts = process.argv.length > 2 ? process.argv.slice(2) : ['server', 'web'];
-const appSources = ['src', 'assets', 'app.json', 'metro.config.js', 'service-worker.js'].map(
+const appSources = ['index.ts', 'src', 'assets', 'app.json', 'metro.config.js', 'service-worker.js'].map(
   (name) => `apps/mobile/${name}`,
 );
 if (parts.includes('server')) await whenChanged('server', ['apps/server/src'], buildServer);

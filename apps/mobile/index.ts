@@ -1,3 +1,4 @@
+import './src/services/validation';
 import { registerRootComponent } from 'expo';
 import { App } from './src/app/App';
 

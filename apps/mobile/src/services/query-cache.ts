@@ -9,7 +9,7 @@ export const CACHE_KEY = 'cache';
 const CACHE_FORMAT = '1';
 const CACHE_AGE_MS = 14 * 86_400_000;
 /** Android refuses a stored value over 2 MB. */
-const MAX_CACHE_CHARACTERS = 1_000_000;
+export const MAX_CACHE_CHARACTERS = 1_000_000;
 const PAGES_KEPT = 2;
 
 export const queryClient = new QueryClient({
@@ -54,21 +54,23 @@ function firstPages(data: unknown): unknown {
 }
 
 /** Keeps the most recently fetched answers that fit. Each is stored as stale, to be fetched again when shown. */
-export function serializeCache(client: PersistedClient): string {
+function serializeCache(client: PersistedClient): string {
   const newestFirst = [...client.clientState.queries].sort(
     (a, b) => b.state.dataUpdatedAt - a.state.dataUpdatedAt,
   );
+  const { timestamp, buster } = client;
+  const envelope = (queries: string[]): string =>
+    `{"timestamp":${timestamp},"buster":"${buster}","clientState":{"mutations":[],"queries":[${queries.join()}]}}`;
   const kept: string[] = [];
-  let room = MAX_CACHE_CHARACTERS;
+  let room = MAX_CACHE_CHARACTERS - envelope([]).length;
   for (const { state, promise, ...query } of newestFirst) {
     const settled = { status: 'success', error: null, fetchFailureReason: null, isInvalidated: true };
     const text = JSON.stringify({ ...query, state: { ...state, ...settled, data: firstPages(state.data) } });
-    if (text.length > room) continue;
-    room -= text.length;
+    if (text.length >= room) continue;
+    room -= text.length + ','.length;
     kept.push(text);
   }
-  const { timestamp, buster } = client;
-  return `{"timestamp":${timestamp},"buster":"${buster}","clientState":{"mutations":[],"queries":[${kept.join()}]}}`;
+  return envelope(kept);
 }
 
 export function persistenceFor(userId: string): Omit<PersistQueryClientOptions, 'queryClient'> {
