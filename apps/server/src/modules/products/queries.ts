@@ -60,7 +60,10 @@ export async function listProducts({ db, seller }: SellerScope, query: ProductQu
   }
   if (query.q) {
     const words = foldCase(query.q).split(/\s+/).map(containing);
-    select = select.where(sql<boolean>`name_key || ' ' || sku_key like all(${words}::text[])`);
+    // `coalesce` stops the planner from guessing that few match, so it reads in name order and stops at a page.
+    select = select.where(
+      sql<boolean>`coalesce(name_key || ' ' || sku_key like all(${words}::text[]), false)`,
+    );
   }
   if (after) select = select.where(sql<boolean>`(name_key, id) > (${after[0]}, ${after[1]})`);
   const rows = await select
