@@ -1,6 +1,6 @@
 import { useIsFocused, useNavigation } from '@react-navigation/native';
 import { useEffect, type ReactElement, type ReactNode } from 'react';
-import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
+import { KeyboardAvoidingView, Platform, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { size, space } from '@/constants/theme';
 import { useLayout } from '@/hooks/useLayout';
@@ -21,6 +21,14 @@ interface ScreenProps extends HeaderProps {
   children: ReactNode;
 }
 
+/** In a zoomed or short browser window a list's header and filters scroll away, so the list keeps its room. */
+const zoomable = Platform.select({
+  web: {
+    page: { overflowX: 'hidden', overflowY: 'auto' } as object,
+    column: { minHeight: size.shortestPage },
+  },
+});
+
 export function Screen({
   overlap,
   toolbar,
@@ -35,11 +43,18 @@ export function Screen({
   const navigation = useNavigation();
   const focused = useIsFocused();
   useEffect(() => navigation.setOptions({ title: header.title }), [navigation, header.title]);
+  const zoomed = body === 'fill' && (overlap || toolbar) && !footer ? zoomable : undefined;
   const margins = { paddingHorizontal: gutter };
 
   return (
-    <KeyboardAvoidingView behavior="padding" style={styles.page}>
-      <View style={[styles.column, { marginBottom: header.level === 'tab' && !wide ? 0 : insets.bottom }]}>
+    <KeyboardAvoidingView behavior="padding" style={[styles.page, zoomed?.page]}>
+      <View
+        style={[
+          styles.column,
+          zoomed?.column,
+          { marginBottom: header.level === 'tab' && !wide ? 0 : insets.bottom },
+        ]}
+      >
         <ScreenHeader {...header} overlapped={Boolean(overlap)} />
         {overlap && (
           <View style={{ marginTop: -OVERLAP, paddingHorizontal: gutter + (wide ? space.lg : 0) }}>

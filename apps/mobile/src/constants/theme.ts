@@ -84,6 +84,7 @@ export const size = {
   sidebar: 248,
   form: 720,
   page: 1280,
+  shortestPage: 480,
   dialog: 480,
   listPane: 420,
 } as const;

@@ -1,10 +1,22 @@
-import type { ReactElement } from 'react';
+import { useEffect, useState, type ReactElement } from 'react';
 import { Modal, ScrollView, StyleSheet, View } from 'react-native';
 import { radius, size, space } from '@/constants/theme';
 import { useLayout } from '@/hooks/useLayout';
 import { themedStyles } from '@/hooks/useTheme';
 import { Row } from '../Stack';
 import { SheetHeader, type SheetProps } from './SheetHeader';
+
+/** Modal notes the focus too late when a field in the sheet takes it on opening, so it is noted while rendering. */
+function FocusReturn(): null {
+  const [opener] = useState(() => document.activeElement as HTMLElement | null);
+  useEffect(
+    () => () => {
+      if (document.activeElement === document.body) opener?.focus({ preventScroll: true });
+    },
+    [opener],
+  );
+  return null;
+}
 
 /** A browser needs a focus trap and Escape more than a drag gesture, and is spared the gesture libraries. */
 export function Sheet(props: SheetProps): ReactElement | null {
@@ -13,26 +25,29 @@ export function Sheet(props: SheetProps): ReactElement | null {
   const { wide } = useLayout();
   if (!visible) return null;
   return (
-    <Modal transparent aria-label={title} onRequestClose={onClose}>
-      <View style={[styles.scrim, wide && styles.centred]}>
-        <View
-          style={StyleSheet.absoluteFill}
-          onStartShouldSetResponder={() => true}
-          onResponderRelease={onClose}
-        />
-        <View style={[styles.panel, wide && styles.dialog]}>
-          <View style={styles.margins}>
-            <SheetHeader {...props} />
+    <>
+      <FocusReturn />
+      <Modal transparent aria-label={title} onRequestClose={onClose}>
+        <View style={[styles.scrim, wide && styles.centred]}>
+          <View
+            style={StyleSheet.absoluteFill}
+            onStartShouldSetResponder={() => true}
+            onResponderRelease={onClose}
+          />
+          <View style={[styles.panel, wide && styles.dialog]}>
+            <View style={styles.margins}>
+              <SheetHeader {...props} />
+            </View>
+            <ScrollView contentContainerStyle={[styles.margins, styles.content]}>{children}</ScrollView>
+            {footer && (
+              <Row wrap justify="flex-end" style={styles.margins}>
+                {footer}
+              </Row>
+            )}
           </View>
-          <ScrollView contentContainerStyle={[styles.margins, styles.content]}>{children}</ScrollView>
-          {footer && (
-            <Row wrap justify="flex-end" style={styles.margins}>
-              {footer}
-            </Row>
-          )}
         </View>
-      </View>
-    </Modal>
+      </Modal>
+    </>
   );
 }
 

@@ -199,7 +199,7 @@ test('the list asks for the chosen filter and the search', async () => {
   const asked = serve(threadApi.list, ({ query }) => ({ items: query.q ? [] : [thread], nextCursor: null }));
   await renderApp('/inbox?filter=unread');
   expect(await screen.findByLabelText('1 unread')).toBeOnTheScreen();
-  fireEvent.changeText(screen.getByLabelText('Search buyers, orders, messages'), 'pallet');
+  fireEvent.changeText(screen.getByLabelText('Search the inbox'), 'pallet');
   await screen.findByText('Nothing matches');
   expect(asked.at(-1)?.query).toEqual({ filter: 'unread', q: 'pallet' });
 });

@@ -8,12 +8,12 @@ interface PictureLineProps extends ComponentProps<typeof Row> {
   caption: string;
 }
 
-/** A thumbnail, a name over one line of detail, and `children` at the end. */
+/** A thumbnail, a name over one line of detail, and `children` at the end, or below with `wrap` if they crowd the name. */
 export function PictureLine({ imageId, title, caption, children, ...row }: PictureLineProps): ReactElement {
   return (
     <Row gap="md" {...row}>
       <MediaImage id={imageId} size={48} />
-      <Column gap="none" grow>
+      <Column gap="none" grow style={row.wrap && { minWidth: 110 }}>
         <Text variant="strong" numberOfLines={2}>
           {title}
         </Text>

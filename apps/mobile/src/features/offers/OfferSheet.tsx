@@ -12,13 +12,15 @@ import type { Product } from '@seller-console/domain/products';
 import type { ReactElement } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { AmountField, Button, Chips, DateField, Fact, QuantityField, Row, Sheet } from '@/components';
+import { AmountField, Button, Chips, Column, DateField, Fact, QuantityField, Row, Sheet } from '@/components';
 import { Bound, showRefusal } from '@/components/fields/Bound';
 import { useAction } from '@/hooks/useAction';
 import { useFormat } from '@/hooks/useFormat';
 import { mayDiscard } from '@/hooks/useUnsavedChanges';
 import { useSeller } from '@/services/session-store';
 import { toast } from '@/services/toast';
+
+const wholeDate = { minWidth: 150 };
 
 const USUAL_DAYS = 30;
 const resolver = zodResolver(offerFields);
@@ -104,12 +106,20 @@ export function OfferSheet({ product, onClose }: { product: Product; onClose(): 
           {(field) => <QuantityField grow label={t('offers.minQty')} {...field} />}
         </Bound>
       </Row>
-      <Row gap="md" align="flex-start">
+      <Row wrap gap="md" align="flex-start">
         <Bound control={control} name="startsAt">
-          {(field) => <DateField grow label={t('offers.startsAt')} {...field} />}
+          {(field) => (
+            <Column grow style={wholeDate}>
+              <DateField label={t('offers.startsAt')} {...field} />
+            </Column>
+          )}
         </Bound>
         <Bound control={control} name="endsAt">
-          {(field) => <DateField grow label={t('offers.endsAt')} hint={t('offers.endsAtHint')} {...field} />}
+          {(field) => (
+            <Column grow style={wholeDate}>
+              <DateField label={t('offers.endsAt')} hint={t('offers.endsAtHint')} {...field} />
+            </Column>
+          )}
         </Bound>
       </Row>
       <Fact label={t('offers.listPrice')} value={format.money(product.unitPrice)} />

@@ -1,7 +1,7 @@
 export const inbox = {
   title: 'Inbox',
   subtitle: 'Messages and enquiries',
-  search: 'Search buyers, orders, messages',
+  search: 'Search the inbox',
   show: 'Show',
   filters: { all: 'All', unread: 'Unread', needs_reply: 'Needs reply', enquiries: 'Enquiries' },
   empty: {

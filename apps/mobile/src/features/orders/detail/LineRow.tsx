@@ -9,8 +9,8 @@ export function LineRow({ line }: { line: OrderLine }): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
   return (
-    <PictureLine imageId={line.imageId} title={line.name} caption={line.sku}>
-      <Column gap="none" align="flex-end">
+    <PictureLine wrap style={{ rowGap: 0 }} imageId={line.imageId} title={line.name} caption={line.sku}>
+      <Column gap="none" align="flex-end" style={{ marginLeft: 'auto' }}>
         <Text variant="strong" ink="navy">
           {format.money(line.lineTotal)}
         </Text>

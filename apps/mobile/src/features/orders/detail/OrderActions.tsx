@@ -47,7 +47,15 @@ export function OrderActions({ order, work }: { order: OrderStanding; work: Orde
   return (
     <>
       {wide || !cancel ? <Button grow={!wide} {...slip} /> : <IconButton {...slip} />}
-      {cancel && <Button kind="danger" writes="member" label={t('orders.cancel.action')} onPress={cancel} />}
+      {cancel && (
+        <Button
+          grow={!wide}
+          kind="danger"
+          writes="member"
+          label={t('orders.cancel.action')}
+          onPress={cancel}
+        />
+      )}
       {accept && (
         <Button
           grow={!wide}

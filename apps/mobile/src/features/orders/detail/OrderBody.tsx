@@ -19,7 +19,7 @@ export function OrderProgress({ order, title }: { order: OrderStanding; title: s
     <Card>
       <Row align="flex-start">
         <Column gap="none" grow>
-          <Text variant="heading" role="heading" aria-level={2} numberOfLines={2}>
+          <Text variant="heading" role="heading" aria-level={2} numberOfLines={4}>
             {title}
           </Text>
           <Text variant="caption">{format.dateTime(order.placedAt)}</Text>
