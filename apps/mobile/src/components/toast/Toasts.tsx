@@ -1,10 +1,11 @@
 import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfigParams } from 'react-native-toast-message';
 import { radius, size, space } from '@/constants/theme';
 import { useTheme } from '@/hooks/useTheme';
 import type { ToastKind, ToastOptions } from '@/services/toast';
-import { Button } from '../Button';
+import { Button, IconButton } from '../Button';
 import { Icon } from '../Icon';
 import { Column, Row } from '../Stack';
 import { Text } from '../Text';
@@ -22,6 +23,7 @@ function ToastCard({
   isVisible,
   hide,
 }: ToastConfigParams<ToastOptions>): ReactElement | null {
+  const { t } = useTranslation();
   const theme = useTheme();
   if (!isVisible) return null;
   const { tone, icon } = LOOKS[type as ToastKind];
@@ -36,7 +38,7 @@ function ToastCard({
     width: '92%',
     maxWidth: size.dialog,
     minHeight: 52,
-    paddingHorizontal: space.md,
+    paddingLeft: space.md,
     paddingVertical: space.xs,
   } as const;
   return (
@@ -69,6 +71,7 @@ function ToastCard({
           }}
         />
       )}
+      <IconButton icon="close" label={t('common.dismiss')} onPress={() => hide()} />
     </Row>
   );
 }
