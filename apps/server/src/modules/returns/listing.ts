@@ -53,7 +53,7 @@ export async function listReturns(scope: SellerScope, query: ReturnQuery): Promi
   const { items, nextCursor } = await pageOfReturns(scope, query, filters, isWaiting(query.status));
   const { currency } = scope.seller;
   return {
-    items: items.map((row) => ({ ...presentReturn(row, currency), productImageId: row.image_id })),
+    items: items.map((row) => Object.assign(presentReturn(row, currency), { productImageId: row.image_id })),
     nextCursor,
   };
 }

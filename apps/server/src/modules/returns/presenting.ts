@@ -13,8 +13,9 @@ export function stateOf(row: ReturnRow): ReturnState {
 
 export function presentReturn(row: ReturnRow, currency: string): ReturnRequest {
   return {
-    ...stateOf(row),
     id: row.id,
+    status: row.status,
+    receivedAt: row.received_at,
     number: returnNumber(row),
     orderId: row.order_id,
     orderNumber: String(row.order_number),
