@@ -14,7 +14,7 @@ test('check 10: 300 delivered and 200 paid show a balance of 100 and earnings of
   const page = await app.open(seller, '/payments');
   await expect(page.getByText('$100.00Balance', { exact: true })).toBeVisible();
   await expect(page.getByText('$300.00Earnings to date', { exact: true })).toBeVisible();
-  await expect(page.getByText('Estimate', { exact: true })).toBeVisible();
+  await expect(page.getByText('Estimate', { exact: true }).filter({ visible: true })).toBeVisible();
 
   await page.getByRole('button', { name: /1 Jan 2027/ }).click();
   await page.getByRole('button', { name: `#${paidFor.number}` }).click();
