@@ -165,6 +165,8 @@ test('a picture that is refused an expired token is asked for again with a fresh
   const { id } = await seller.product({ imageIds: ids });
   const page = await app.open(seller, `/products/${id}`);
   await button(page, 'View photo 1').waitFor();
+  // Two tokens of one sign-in that are made in the same second are the same token.
+  await page.waitForTimeout(1500);
   let expired: string | undefined;
   await page.route(/size=full/, (route) => {
     const { authorization } = route.request().headers();
