@@ -13,6 +13,7 @@ import { startCrashReports } from '@/services/crash-reports';
 import { persistenceFor, queryClient } from '@/services/query-cache';
 import { restoreSession } from '@/services/session';
 import { SellerContext, useSession } from '@/services/session-store';
+import { Appearance } from './Appearance';
 import { keepAppOffline } from './keep-app-offline';
 import { Navigation } from './Navigation';
 import { useFontsReady } from './useFontsReady';
@@ -31,7 +32,7 @@ function Cache({ userId, children }: { userId?: string; children: ReactNode }): 
   );
 }
 
-export function App(): ReactElement {
+function Shell(): ReactElement {
   const { ready, account } = useSession();
   const fontsReady = useFontsReady();
   const { wide } = useLayout();
@@ -53,5 +54,13 @@ export function App(): ReactElement {
       </View>
       <ToastHost />
     </SafeAreaProvider>
+  );
+}
+
+export function App(): ReactElement {
+  return (
+    <Appearance>
+      <Shell />
+    </Appearance>
   );
 }

@@ -13,8 +13,8 @@ import { SCREENS } from './screens';
 import { SellerNavigator } from './SellerNavigator';
 import { SheetLayer } from './SheetLayer';
 
-const SignIn = deferred(() => import('@/features/accounts/SignInScreen'));
-const Registration = deferred(() => import('@/features/accounts/RegistrationScreen'));
+const SignIn = deferred('SignIn');
+const Registration = deferred('Registration');
 
 function pathsOf(tabs: boolean): Record<string, string> {
   const screens = Object.entries(SCREENS).filter(([name]) => isTab(name) === tabs);

@@ -1,41 +1,47 @@
-import { useEffect, useState, type ComponentType, type ReactElement } from 'react';
+import { useEffect, type ComponentType, type ReactElement } from 'react';
+import { create } from 'zustand';
 import { Column, Missing } from '@/components';
 import { CrashBoundary } from '@/features/accounts/CrashBoundary';
 import { useOnline } from '@/services/connectivity';
 
-export type Deferred = ComponentType & { preload(): Promise<unknown> };
+export type LaterCode = typeof import('./later-code');
 
-/**
- * A component whose code is fetched on demand. Unlike React.lazy, it shows at once when preloaded, and a failed
- * download can be tried again.
- */
-export function deferred(load: () => Promise<{ default: ComponentType }>, { unseen = false } = {}): Deferred {
-  let Loaded: ComponentType | undefined;
-  const preload = async (): Promise<void> => void (Loaded ??= (await load()).default);
+const useDownload = create<{ code?: LaterCode; error: Error | null }>(() => ({ error: null }));
 
-  function DeferredComponent(): ReactElement | null {
-    const online = useOnline();
-    const [outcome, setOutcome] = useState<{ error: Error | null }>({ error: null });
-    const fetchCode = (): void =>
-      void preload().then(
-        () => setOutcome({ error: null }),
-        (error: Error) => setOutcome({ error }),
-      );
-    const [early] = useState(Boolean(Loaded));
-    useEffect(() => (early ? undefined : fetchCode()), [early, online]);
+function download(): void {
+  import('./later-code').then(
+    (code) => useDownload.setState({ code, error: null }),
+    (error: Error) => useDownload.setState({ error }),
+  );
+}
 
-    if (Loaded)
-      return (
-        <CrashBoundary>
-          <Loaded />
-        </CrashBoundary>
-      );
-    if (unseen || !outcome.error) return null;
+/** Fetches the rest of the app once it is `wanted`. A failed download is tried again on reconnecting. */
+export function useLaterCode(wanted: boolean): LaterCode | undefined {
+  const online = useOnline();
+  const code = useDownload((state) => state.code);
+  useEffect(() => void (wanted && !code && download()), [wanted, code, online]);
+  return code;
+}
+
+function DownloadFailure(): ReactElement | null {
+  const error = useDownload((state) => state.error);
+  if (!error) return null;
+  return (
+    <Column grow justify="center">
+      <Missing query={{ data: undefined, error, refetch: download }} />
+    </Column>
+  );
+}
+
+/** A screen from the later code. Unlike React.lazy, it shows at once when that is here, and can try again. */
+export function deferred(name: keyof LaterCode): ComponentType {
+  return function DeferredScreen(): ReactElement {
+    const Screen = useLaterCode(true)?.[name];
+    if (!Screen) return <DownloadFailure />;
     return (
-      <Column grow justify="center">
-        <Missing query={{ data: undefined, error: outcome.error, refetch: fetchCode }} />
-      </Column>
+      <CrashBoundary>
+        <Screen />
+      </CrashBoundary>
     );
-  }
-  return Object.assign(DeferredComponent, { preload });
+  };
 }

@@ -1,8 +1,10 @@
-import { FontDisplay, loadAsync } from 'expo-font';
 import { fontFiles } from '@/constants/typography';
 
-for (const [name, uri] of Object.entries(fontFiles)) {
-  loadAsync(name, { uri, display: FontDisplay.SWAP }).catch(() => undefined);
+// In a browser a required font is its address. An icon has no look-alike in a fallback font, so it waits unseen.
+for (const [name, address] of Object.entries(fontFiles)) {
+  const face = new FontFace(name, `url("${address}")`, { display: name === 'Ionicons' ? 'block' : 'swap' });
+  document.fonts.add(face);
+  face.load().catch(() => undefined);
 }
 
 /** A browser paints at once and swaps the font in. */

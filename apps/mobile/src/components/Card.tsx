@@ -1,8 +1,9 @@
 import type { ReactElement, ReactNode } from 'react';
-import { View, type StyleProp, type ViewStyle } from 'react-native';
+import type { StyleProp, ViewStyle } from 'react-native';
 import { radius, size, space, type ToneName } from '@/constants/theme';
 import { themedStyles, useTheme } from '@/hooks/useTheme';
 import { Icon, IconTile, type IconName } from './Icon';
+import { Box } from './primitives';
 import { Column, Row } from './Stack';
 import { Tappable } from './Tappable';
 import { Text, type Ink } from './Text';
@@ -34,7 +35,7 @@ export function Card({
   style,
 }: CardProps): ReactElement {
   const styles = useStyles();
-  const Frame = onPress ? Tappable : View;
+  const Frame = onPress ? Tappable : Box;
   return (
     <Frame style={[styles.card, selected && styles.selected, style]} {...(onPress && { onPress })}>
       {title !== undefined && (

@@ -1,21 +1,46 @@
-import Ionicons from '@expo/vector-icons/Ionicons';
-import type { ComponentProps, ReactElement } from 'react';
-import { View } from 'react-native';
+import glyphs from '@expo/vector-icons/build/vendor/react-native-vector-icons/glyphmaps/Ionicons.json';
+import type { ReactElement } from 'react';
+import { Platform } from 'react-native';
 import { radius, type ToneName } from '@/constants/theme';
 import { useTheme } from '@/hooks/useTheme';
+import { sharedStyle } from '@/lib/shared-style';
+import { Box, Words } from './primitives';
 import { inkColor, type Ink } from './Text';
 
-export type IconName = ComponentProps<typeof Ionicons>['name'];
+export type IconName = keyof typeof glyphs;
 
-const centred = { alignItems: 'center', justifyContent: 'center' } as const;
+/** An icon keeps its size when a phone's text grows. */
+const fixedSize = Platform.OS === 'web' ? undefined : false;
+
+const glyphStyle = sharedStyle((size: number, color: string) => ({
+  fontFamily: 'Ionicons',
+  fontSize: size,
+  lineHeight: size,
+  width: size,
+  height: size,
+  color,
+  flexShrink: 0,
+  textAlign: 'center' as const,
+  includeFontPadding: false,
+  userSelect: 'none' as const,
+}));
+
+const tileStyle = sharedStyle((size: number, backgroundColor: string) => ({
+  width: size,
+  height: size,
+  backgroundColor,
+  borderRadius: radius.tile,
+  alignItems: 'center' as const,
+  justifyContent: 'center' as const,
+}));
 
 export function Icon(props: { name: IconName; size?: number; ink?: Ink; color?: string }): ReactElement {
   const { name, size = 20, ink = 'muted', color } = props;
   const theme = useTheme();
   return (
-    <View aria-hidden style={[centred, { width: size, height: size }]}>
-      <Ionicons name={name} size={size} color={color ?? inkColor(theme, ink)} />
-    </View>
+    <Words aria-hidden allowFontScaling={fixedSize} style={glyphStyle(size, color ?? inkColor(theme, ink))}>
+      {String.fromCodePoint(glyphs[name])}
+    </Words>
   );
 }
 
@@ -23,8 +48,8 @@ export function IconTile(props: { name: IconName; tone?: ToneName; size?: number
   const { name, tone = 'navy', size = 40 } = props;
   const { tint, solid } = useTheme().tones[tone];
   return (
-    <View style={[centred, { width: size, height: size, borderRadius: radius.tile, backgroundColor: tint }]}>
+    <Box style={tileStyle(size, tint)}>
       <Icon name={name} size={Math.round(size * 0.54)} color={solid} />
-    </View>
+    </Box>
   );
 }

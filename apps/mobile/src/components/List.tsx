@@ -1,8 +1,9 @@
 import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
 import type { ReactElement, Ref } from 'react';
-import { View } from 'react-native';
 import { space } from '@/constants/theme';
+import { useAfterPaint } from '@/hooks/useAfterPaint';
 import { useLayout } from '@/hooks/useLayout';
+import { Box } from './primitives';
 import { Missing, type Loadable } from './States';
 
 interface ListSource<Item> extends Loadable<unknown> {
@@ -23,7 +24,7 @@ interface ListProps<Item> extends Omit<FlashListProps<Item>, 'data' | 'renderIte
   ref?: Ref<FlashListRef<Item>>;
 }
 
-const Gap = (): ReactElement => <View style={{ height: space.sm }} />;
+const Gap = (): ReactElement => <Box style={{ height: space.sm }} />;
 const keepAtTop = { disabled: true };
 
 export function List<Item extends { id: string }>({
@@ -43,7 +44,7 @@ export function List<Item extends { id: string }>({
       ListEmptyComponent={source.data === undefined ? <Missing query={source} /> : empty}
       onEndReached={() => source.hasNextPage && !source.isFetchingNextPage && void source.fetchNextPage?.()}
       onEndReachedThreshold={2}
-      drawDistance={600}
+      drawDistance={useAfterPaint() ? 600 : 0}
       maintainVisibleContentPosition={keepAtTop}
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={{

@@ -1,9 +1,11 @@
 import type { OrderStatus } from '@seller-console/domain/orders';
 import type { ReactElement } from 'react';
-import { View, type ViewStyle } from 'react-native';
+import type { ViewStyle } from 'react-native';
 import { radius, space, type ToneName } from '@/constants/theme';
 import { useTheme } from '@/hooks/useTheme';
+import { sharedStyle } from '@/lib/shared-style';
 import { Icon, type IconName } from './Icon';
+import { Box } from './primitives';
 import { Row } from './Stack';
 import { Text } from './Text';
 
@@ -14,6 +16,22 @@ export const ORDER_TONES: Record<OrderStatus, ToneName> = {
   delivered: 'green',
   cancelled: 'red',
 };
+
+const pillStyle = sharedStyle((backgroundColor: string) => ({
+  backgroundColor,
+  borderRadius: radius.pill,
+  paddingHorizontal: space.sm,
+  paddingVertical: 3,
+  flexShrink: 1,
+}));
+
+const badgeStyle = sharedStyle((backgroundColor: string) => ({
+  backgroundColor,
+  borderRadius: radius.pill,
+  minWidth: 18,
+  paddingHorizontal: 5,
+  paddingVertical: 1,
+}));
 
 export function Pill({
   label,
@@ -26,16 +44,7 @@ export function Pill({
 }): ReactElement {
   const backgroundColor = useTheme().tones[tone].tint;
   return (
-    <Row
-      gap="xs"
-      style={{
-        backgroundColor,
-        borderRadius: radius.pill,
-        paddingHorizontal: space.sm,
-        paddingVertical: 3,
-        flexShrink: 1,
-      }}
-    >
+    <Row gap="xs" style={pillStyle(backgroundColor)}>
       {icon && <Icon name={icon} size={13} ink={tone} />}
       <Text variant="tag" ink={tone} numberOfLines={1}>
         {label}
@@ -49,21 +58,10 @@ export function Badge({ count = 0, style }: { count?: number; style?: ViewStyle 
   const backgroundColor = useTheme().accent;
   if (count === 0) return null;
   return (
-    <View
-      style={[
-        {
-          backgroundColor,
-          borderRadius: radius.pill,
-          minWidth: 18,
-          paddingHorizontal: 5,
-          paddingVertical: 1,
-        },
-        style,
-      ]}
-    >
+    <Box style={[badgeStyle(backgroundColor), style]}>
       <Text variant="tag" ink="onAccent" align="center">
         {count > 99 ? '99+' : count}
       </Text>
-    </View>
+    </Box>
   );
 }

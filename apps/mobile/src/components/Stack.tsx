@@ -1,27 +1,49 @@
 import type { ReactElement } from 'react';
-import { View, type FlexStyle, type ViewProps } from 'react-native';
+import type { FlexStyle, ViewProps } from 'react-native';
 import { space } from '@/constants/theme';
-import { useTheme } from '@/hooks/useTheme';
+import { themedStyles } from '@/hooks/useTheme';
+import { sharedStyle } from '@/lib/shared-style';
+import { Box } from './primitives';
+
+type Gap = keyof typeof space | 'none';
 
 interface StackProps extends ViewProps {
-  gap?: keyof typeof space | 'none';
+  gap?: Gap;
   align?: FlexStyle['alignItems'];
   justify?: FlexStyle['justifyContent'];
   grow?: boolean;
   wrap?: boolean;
 }
 
+const stackStyle = sharedStyle(
+  (
+    flexDirection: 'row' | 'column',
+    gap: Gap,
+    alignItems: StackProps['align'],
+    justifyContent: StackProps['justify'],
+    grow?: boolean,
+    wrap?: boolean,
+  ) => ({
+    flexDirection,
+    gap: gap === 'none' ? 0 : space[gap],
+    alignItems,
+    justifyContent,
+    ...(grow && { flex: 1, minWidth: 0 }),
+    ...(wrap && { flexWrap: 'wrap' as const }),
+  }),
+);
+
 export function Column({ gap = 'md', align, justify, grow, wrap, style, ...rest }: StackProps): ReactElement {
-  const layout = { gap: gap === 'none' ? 0 : space[gap], alignItems: align, justifyContent: justify };
-  return (
-    <View style={[layout, grow && { flex: 1, minWidth: 0 }, wrap && { flexWrap: 'wrap' }, style]} {...rest} />
-  );
+  return <Box style={[stackStyle('column', gap, align, justify, grow, wrap), style]} {...rest} />;
 }
 
-export function Row({ gap = 'sm', align = 'center', style, ...rest }: StackProps): ReactElement {
-  return <Column gap={gap} align={align} style={[{ flexDirection: 'row' }, style]} {...rest} />;
+export function Row(props: StackProps): ReactElement {
+  const { gap = 'sm', align = 'center', justify, grow, wrap, style, ...rest } = props;
+  return <Box style={[stackStyle('row', gap, align, justify, grow, wrap), style]} {...rest} />;
 }
 
 export function Divider(): ReactElement {
-  return <View style={{ height: 1, backgroundColor: useTheme().border }} />;
+  return <Box style={useStyles().divider} />;
 }
+
+const useStyles = themedStyles((theme) => ({ divider: { height: 1, backgroundColor: theme.border } }));

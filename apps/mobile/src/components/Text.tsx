@@ -1,8 +1,10 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
+import type { TextProps as NativeTextProps } from 'react-native';
 import type { Theme, ToneName } from '@/constants/theme';
 import { typography, type TextVariant } from '@/constants/typography';
 import { useTheme } from '@/hooks/useTheme';
+import { sharedStyle } from '@/lib/shared-style';
+import { Words } from './primitives';
 
 export type Ink =
   ToneName | 'strong' | 'body' | 'muted' | 'link' | 'onHeader' | 'onHeaderMuted' | 'onPrimary' | 'onAccent';
@@ -18,15 +20,17 @@ interface TextProps extends NativeTextProps {
   grow?: boolean;
 }
 
-const variants = StyleSheet.create(typography);
+const textStyle = sharedStyle(
+  (variant: TextVariant, color: string, textAlign: TextProps['align'], grow?: boolean) => ({
+    ...typography[variant],
+    color,
+    textAlign,
+    ...(grow && { flex: 1 }),
+  }),
+);
 const DEFAULT_INK: Partial<Record<TextVariant, Ink>> = { body: 'body', caption: 'muted' };
 
 export function Text({ variant = 'body', ink, align, grow, style, ...rest }: TextProps): ReactElement {
   const color = inkColor(useTheme(), ink ?? DEFAULT_INK[variant] ?? 'strong');
-  return (
-    <NativeText
-      style={[variants[variant], { color, textAlign: align }, grow && { flex: 1 }, style]}
-      {...rest}
-    />
-  );
+  return <Words style={[textStyle(variant, color, align, grow), style]} {...rest} />;
 }

@@ -11,6 +11,7 @@ export { Icon, IconTile, type IconName } from './Icon';
 export { List } from './List';
 export { Logo } from './Logo';
 export { Badge, ORDER_TONES, Pill } from './Pill';
+export { Box } from './primitives';
 export { Screen, SplitView } from './Screen';
 export { Sheet } from './sheet/Sheet';
 export { Column, Divider, Row } from './Stack';

@@ -1,4 +1,4 @@
-import { useWindowDimensions } from 'react-native';
+import { createContext, useContext } from 'react';
 import { breakpoints, space } from '@/constants/theme';
 
 export interface Layout {
@@ -9,8 +9,18 @@ export interface Layout {
   gutter: number;
 }
 
+const PHONE: Layout = { wide: false, desktop: false, gutter: space.lg };
+const TABLET: Layout = { wide: true, desktop: false, gutter: space.xl };
+const DESKTOP: Layout = { ...TABLET, desktop: true };
+
+/** One of three fixed objects, so that resizing draws the screens again only at a breakpoint. */
+export function layoutFor(width: number): Layout {
+  if (width >= breakpoints.desktop) return DESKTOP;
+  return width >= breakpoints.sidebar ? TABLET : PHONE;
+}
+
+export const LayoutContext = createContext(PHONE);
+
 export function useLayout(): Layout {
-  const { width } = useWindowDimensions();
-  const wide = width >= breakpoints.sidebar;
-  return { wide, desktop: width >= breakpoints.desktop, gutter: wide ? space.xl : space.lg };
+  return useContext(LayoutContext);
 }

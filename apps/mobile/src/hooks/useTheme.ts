@@ -1,8 +1,12 @@
-import { StyleSheet, useColorScheme } from 'react-native';
+import { createContext, useContext } from 'react';
+import { StyleSheet } from 'react-native';
 import { themes, type Theme } from '@/constants/theme';
 
+/** A context, because each use of useColorScheme adds a listener of its own. */
+export const ThemeContext = createContext<Theme>(themes.light);
+
 export function useTheme(): Theme {
-  return useColorScheme() === 'dark' ? themes.dark : themes.light;
+  return useContext(ThemeContext);
 }
 
 /** Builds the styles once for each theme, and gives the hook that picks the current set. */

@@ -1,5 +1,4 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
-import type { ComponentType } from 'react';
 
 /* eslint-disable @typescript-eslint/no-empty-object-type, @typescript-eslint/no-namespace */
 
@@ -22,7 +21,6 @@ declare global {
 export interface ScreenDefinition {
   /** Its URL. Parameters that the path does not name go in the query string, as text. */
   path: string;
-  load(): Promise<{ default: ComponentType }>;
   /** The sidebar row that is lit while it shows, if not its own. */
   under?: keyof Routes;
 }

@@ -6,7 +6,7 @@ import { api } from './api';
 import { CACHE_KEY, queryClient } from './query-cache';
 import { useSession } from './session-store';
 import { tokenVault } from './token-vault';
-import { dropTokens, keepTokens, whenSignInExpires } from './tokens';
+import { currentToken, dropTokens, keepTokens, whenSignInExpires } from './tokens';
 
 const ACCOUNT_KEY = 'session';
 const UNSENT_SIGN_OUT_KEY = 'unsent-sign-out';
@@ -78,5 +78,7 @@ export async function restoreSession(): Promise<void> {
   whenSignInExpires(() => void expire());
   const stored = await AsyncStorage.getItem(ACCOUNT_KEY);
   show(stored ? (JSON.parse(stored) as Account) : null);
-  if (!stored && (await AsyncStorage.getItem(UNSENT_SIGN_OUT_KEY))) await tellServerOfSignOut();
+  // The token is on its way while the first screen is drawn.
+  if (stored) currentToken().catch(() => undefined);
+  else if (await AsyncStorage.getItem(UNSENT_SIGN_OUT_KEY)) await tellServerOfSignOut();
 }

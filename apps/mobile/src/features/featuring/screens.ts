@@ -8,5 +8,5 @@ declare module '@/lib/routes' {
 }
 
 export const featuringScreens: Screens = {
-  Featured: { path: 'featured', load: () => import('./FeaturedScreen') },
+  Featured: { path: 'featured' },
 };

@@ -1,7 +1,9 @@
 import type { Home } from '@seller-console/domain/home';
+import { useIsRestoring } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Column, Loaded, Row, Screen } from '@/components';
+import { useAfterPaint } from '@/hooks/useAfterPaint';
 import { useLayout } from '@/hooks/useLayout';
 import { useSeller } from '@/services/session-store';
 import { FeaturedShelf } from './FeaturedShelf';
@@ -13,14 +15,19 @@ import { useHome } from './useHome';
 import { WaitingOrders } from './WaitingOrders';
 import { WorkTiles } from './WorkTiles';
 
-function PhoneHome({ home }: { home: Home }): ReactElement {
+/** The figures come first, and what lies below them once they are `painted`. */
+function PhoneHome({ home, painted }: { home: Home; painted: boolean }): ReactElement {
   return (
     <>
       <SalesCard home={home} />
       <WorkTiles home={home} perRow={2} />
-      {home.hasProducts && <FeaturedShelf products={home.featured} />}
-      <PayoutCard payout={home.nextPayout} />
-      <WaitingOrders home={home} />
+      {painted && (
+        <>
+          {home.hasProducts && <FeaturedShelf products={home.featured} />}
+          <PayoutCard payout={home.nextPayout} />
+          <WaitingOrders home={home} />
+        </>
+      )}
     </>
   );
 }
@@ -48,14 +55,16 @@ export default function HomeScreen(): ReactElement {
   const { wide, desktop } = useLayout();
   const { businessName } = useSeller();
   const query = useHome();
+  const restoring = useIsRestoring();
+  const painted = useAfterPaint(!restoring && !query.isLoading);
   return (
     <Screen title={t('common.nav.Home')} subtitle={businessName} level="tab" icon="home-outline">
       <SellerNotice />
       {query.data?.hasProducts === false && <FirstProduct />}
       <Loaded query={query}>
-        {(home) => (desktop ? <DesktopHome home={home} /> : <PhoneHome home={home} />)}
+        {(home) => (desktop ? <DesktopHome home={home} /> : <PhoneHome home={home} painted={painted} />)}
       </Loaded>
-      {!wide && <QuickLinks />}
+      {!wide && painted && <QuickLinks />}
     </Screen>
   );
 }

@@ -7,5 +7,5 @@ declare module '@/lib/routes' {
 }
 
 export const homeScreens: Screens = {
-  Home: { path: '', load: () => import('./HomeScreen') },
+  Home: { path: '' },
 };

@@ -13,7 +13,7 @@ function followThreads(): () => void {
 }
 
 /** Sends the signed-in user's queued replies and keeps threads current, whichever screen is open. */
-export default function ReplySender(): null {
+export function ReplySender(): null {
   const userId = useSession((session) => session.account?.userId);
   useEffect(() => {
     if (!userId) return;

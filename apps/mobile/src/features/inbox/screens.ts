@@ -10,6 +10,6 @@ declare module '@/lib/routes' {
 }
 
 export const inboxScreens: Screens = {
-  Inbox: { path: 'inbox', load: () => import('./InboxScreen') },
-  Thread: { path: 'inbox/:id', load: () => import('./ThreadScreen'), under: 'Inbox' },
+  Inbox: { path: 'inbox' },
+  Thread: { path: 'inbox/:id', under: 'Inbox' },
 };

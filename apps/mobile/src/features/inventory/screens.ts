@@ -8,6 +8,6 @@ declare module '@/lib/routes' {
 }
 
 export const inventoryScreens: Screens = {
-  Inventory: { path: 'inventory', load: () => import('./InventoryScreen') },
-  Movements: { path: 'inventory/:productId', load: () => import('./MovementsScreen'), under: 'Inventory' },
+  Inventory: { path: 'inventory' },
+  Movements: { path: 'inventory/:productId', under: 'Inventory' },
 };

@@ -20,11 +20,9 @@ function Photo({ item, index, setImageDimensions }: RenderItemInfo<string>): Rea
     <PrivateImage
       id={item}
       size="full"
-      accessibilityLabel={t('media.photo', { number: index + 1 })}
-      contentFit="contain"
-      draggable={false}
-      onLoad={({ source: { width, height } }) => setImageDimensions({ width, height })}
-      style={StyleSheet.absoluteFill}
+      label={t('media.photo', { number: index + 1 })}
+      fit="contain"
+      onLoad={({ width, height }) => setImageDimensions({ width, height })}
     />
   );
 }

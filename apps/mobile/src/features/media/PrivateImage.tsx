@@ -1,27 +1,14 @@
-import { requestPath } from '@seller-console/domain';
-import { mediaApi, type MediaSize } from '@seller-console/domain/media';
-import { Image, type ImageProps } from 'expo-image';
+import { Image } from 'expo-image';
 import { useEffect, useMemo, useState, type ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 import { useOnline } from '@/services/connectivity';
-import { SERVER_ORIGIN } from '@/services/server-address';
-import { useSession } from '@/services/session-store';
 import { currentToken } from '@/services/tokens';
+import { forgetImagesAtSignOut, imageAddress, type PrivateImageProps } from './private-images';
 
-// Buyers' photos do not stay on a phone that nobody is signed in to.
-useSession.subscribe((session, before) => {
-  if (before.account && !session.account)
-    void Promise.all([Image.clearDiskCache(), Image.clearMemoryCache()]);
-});
+forgetImagesAtSignOut(() => Promise.all([Image.clearDiskCache(), Image.clearMemoryCache()]));
 
-/**
- * An image that needs the bearer token. It does not say why it failed, so the first
- * failure is taken for an expired token. Key it by `id`.
- */
-export function PrivateImage({
-  id,
-  size,
-  ...image
-}: ImageProps & { id: string; size: MediaSize }): ReactElement {
+/** An image that needs the bearer token. It does not say why it failed, so the first failure is taken for an expired token. */
+export function PrivateImage({ id, size, label, fit, onLoad }: PrivateImageProps): ReactElement {
   const online = useOnline();
   const [token, setToken] = useState<string>();
   const [refused, setRefused] = useState<string>();
@@ -38,11 +25,18 @@ export function PrivateImage({
 
   const source = useMemo(() => {
     if (token === undefined) return undefined;
-    const uri = SERVER_ORIGIN + requestPath(mediaApi.get, { params: { id }, query: { size } });
+    const uri = imageAddress(id, size);
     return { uri, cacheKey: uri, headers: { authorization: `Bearer ${token}` } };
   }, [id, size, token]);
-  // Keyed, because in a browser expo-image never asks again for an address that failed.
   return (
-    <Image key={token} source={source} onError={() => setRefused((first) => first ?? token)} {...image} />
+    <Image
+      key={token}
+      source={source}
+      accessibilityLabel={label}
+      contentFit={fit}
+      onLoad={(event) => onLoad?.(event.source)}
+      onError={() => setRefused((first) => first ?? token)}
+      style={StyleSheet.absoluteFill}
+    />
   );
 }

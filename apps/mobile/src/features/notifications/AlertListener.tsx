@@ -27,7 +27,7 @@ function showNotice({ alerts: [alert, ...others], missed }: Arrival): void {
 }
 
 /** Raises alerts for as long as a seller is signed in. */
-export default function AlertListener(): null {
+export function AlertListener(): null {
   const userId = useSession((session) => session.account?.userId);
   useEffect(() => {
     if (!userId) return;

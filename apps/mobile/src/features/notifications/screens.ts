@@ -7,5 +7,5 @@ declare module '@/lib/routes' {
 }
 
 export const notificationsScreens: Screens = {
-  Notifications: { path: 'notifications', load: () => import('./NotificationsScreen') },
+  Notifications: { path: 'notifications' },
 };

@@ -7,5 +7,5 @@ declare module '@/lib/routes' {
 }
 
 export const offersScreens: Screens = {
-  Offers: { path: 'products/:productId/offers', load: () => import('./OffersScreen'), under: 'Products' },
+  Offers: { path: 'products/:productId/offers', under: 'Products' },
 };

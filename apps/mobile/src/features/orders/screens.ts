@@ -12,7 +12,7 @@ declare module '@/lib/routes' {
 }
 
 export const ordersScreens: Screens = {
-  Orders: { path: 'orders', load: () => import('./OrdersScreen') },
-  Order: { path: 'orders/:id', load: () => import('./OrderScreen'), under: 'Orders' },
-  OrderLines: { path: 'orders/:id/lines', load: () => import('./OrderLinesScreen'), under: 'Orders' },
+  Orders: { path: 'orders' },
+  Order: { path: 'orders/:id', under: 'Orders' },
+  OrderLines: { path: 'orders/:id/lines', under: 'Orders' },
 };

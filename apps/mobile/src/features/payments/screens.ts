@@ -10,8 +10,8 @@ declare module '@/lib/routes' {
 }
 
 export const paymentsScreens: Screens = {
-  Payments: { path: 'payments', load: () => import('./PaymentsScreen') },
-  Payout: { path: 'payouts/:id', load: () => import('./PayoutScreen'), under: 'Payments' },
-  Statement: { path: 'payments/statement', load: () => import('./StatementScreen'), under: 'Payments' },
-  OverdueOrders: { path: 'payments/overdue', load: () => import('./OverdueOrdersScreen'), under: 'Payments' },
+  Payments: { path: 'payments' },
+  Payout: { path: 'payouts/:id', under: 'Payments' },
+  Statement: { path: 'payments/statement', under: 'Payments' },
+  OverdueOrders: { path: 'payments/overdue', under: 'Payments' },
 };

@@ -10,6 +10,6 @@ declare module '@/lib/routes' {
 }
 
 export const productsScreens: Screens = {
-  Products: { path: 'products', load: () => import('./ProductsScreen') },
-  ProductEditor: { path: 'products/:id', load: () => import('./ProductEditorScreen'), under: 'Products' },
+  Products: { path: 'products' },
+  ProductEditor: { path: 'products/:id', under: 'Products' },
 };

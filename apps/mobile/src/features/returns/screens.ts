@@ -9,11 +9,10 @@ declare module '@/lib/routes' {
 }
 
 export const returnsScreens: Screens = {
-  Returns: { path: 'returns', load: () => import('./ReturnsScreen') },
-  Return: { path: 'returns/:id', load: () => import('./ReturnScreen'), under: 'Returns' },
+  Returns: { path: 'returns' },
+  Return: { path: 'returns/:id', under: 'Returns' },
   RefundSettings: {
     path: 'settings/refunds',
-    load: () => import('./RefundSettingsScreen'),
     under: 'Settings',
   },
 };

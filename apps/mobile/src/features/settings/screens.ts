@@ -9,7 +9,7 @@ declare module '@/lib/routes' {
 }
 
 export const settingsScreens: Screens = {
-  Settings: { path: 'settings', load: () => import('./SettingsScreen') },
-  BusinessProfile: { path: 'settings/profile', load: () => import('./BusinessProfileScreen') },
-  Team: { path: 'settings/team', load: () => import('./TeamScreen') },
+  Settings: { path: 'settings' },
+  BusinessProfile: { path: 'settings/profile' },
+  Team: { path: 'settings/team' },
 };

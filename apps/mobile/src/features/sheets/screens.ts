@@ -7,5 +7,5 @@ declare module '@/lib/routes' {
 }
 
 export const sheetsScreens: Screens = {
-  ImportSheet: { path: 'import', load: () => import('./ImportSheetScreen'), under: 'Inventory' },
+  ImportSheet: { path: 'import', under: 'Inventory' },
 };

@@ -7,5 +7,5 @@ declare module '@/lib/routes' {
 }
 
 export const statisticsScreens: Screens = {
-  Statistics: { path: 'statistics', load: () => import('./StatisticsScreen') },
+  Statistics: { path: 'statistics' },
 };

@@ -1,0 +1,28 @@
+// Everything that Home does not need. A browser fetches it as one file once the first screen is up.
+export { LiveServices } from './LiveServices';
+export { default as Registration } from '@/features/accounts/RegistrationScreen';
+export { default as SignIn } from '@/features/accounts/SignInScreen';
+export { default as Featured } from '@/features/featuring/FeaturedScreen';
+export { default as Inbox } from '@/features/inbox/InboxScreen';
+export { default as Thread } from '@/features/inbox/ThreadScreen';
+export { default as Inventory } from '@/features/inventory/InventoryScreen';
+export { default as Movements } from '@/features/inventory/MovementsScreen';
+export { default as Notifications } from '@/features/notifications/NotificationsScreen';
+export { default as Offers } from '@/features/offers/OffersScreen';
+export { default as OrderLines } from '@/features/orders/OrderLinesScreen';
+export { default as Order } from '@/features/orders/OrderScreen';
+export { default as Orders } from '@/features/orders/OrdersScreen';
+export { default as OverdueOrders } from '@/features/payments/OverdueOrdersScreen';
+export { default as Payments } from '@/features/payments/PaymentsScreen';
+export { default as Payout } from '@/features/payments/PayoutScreen';
+export { default as Statement } from '@/features/payments/StatementScreen';
+export { default as ProductEditor } from '@/features/products/ProductEditorScreen';
+export { default as Products } from '@/features/products/ProductsScreen';
+export { default as RefundSettings } from '@/features/returns/RefundSettingsScreen';
+export { default as Return } from '@/features/returns/ReturnScreen';
+export { default as Returns } from '@/features/returns/ReturnsScreen';
+export { default as BusinessProfile } from '@/features/settings/BusinessProfileScreen';
+export { default as Settings } from '@/features/settings/SettingsScreen';
+export { default as Team } from '@/features/settings/TeamScreen';
+export { default as ImportSheet } from '@/features/sheets/ImportSheetScreen';
+export { default as Statistics } from '@/features/statistics/StatisticsScreen';
