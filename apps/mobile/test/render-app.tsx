@@ -6,6 +6,8 @@ import { http, HttpResponse } from 'msw';
 import { setupServer } from 'msw/node';
 import { Linking } from 'react-native';
 import { App } from '@/app/App';
+// Compiled here, so that no test waits for it.
+import '@/app/later-code';
 import { setOnline } from '@/services/connectivity';
 import { queryClient } from '@/services/query-cache';
 import { SERVER_ORIGIN } from '@/services/server-address';

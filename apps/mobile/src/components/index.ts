@@ -1,3 +1,4 @@
+// All of these load with Home. List and Bound bring large libraries, so they are imported from their own files.
 export { Button, IconButton } from './Button';
 export { Card, Fact, Figure, LinkRow, Notice } from './Card';
 export { Checkbox, Chips, Segments, Toggle, type Option } from './Choices';
@@ -8,7 +9,6 @@ export { AmountField, QuantityField } from './fields/NumberFields';
 export { SelectField } from './fields/SelectField';
 export { SearchField, TextField } from './fields/TextField';
 export { Icon, IconTile, type IconName } from './Icon';
-export { List } from './List';
 export { Logo } from './Logo';
 export { Badge, ORDER_TONES, Pill } from './Pill';
 export { Box } from './primitives';

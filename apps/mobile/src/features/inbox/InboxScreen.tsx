@@ -1,7 +1,8 @@
 import { threadApi, threadFilter } from '@seller-console/domain/inbox';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Column, EmptyState, List, Screen, SearchField, Segments, SplitView } from '@/components';
+import { Column, EmptyState, Screen, SearchField, Segments, SplitView } from '@/components';
+import { List } from '@/components/List';
 import { space } from '@/constants/theme';
 import { useApi, useApiList } from '@/hooks/useApi';
 import { useLayout } from '@/hooks/useLayout';

@@ -1,7 +1,8 @@
 import { inventoryApi } from '@seller-console/domain/inventory';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button, EmptyState, List, Screen, SearchField, Segments } from '@/components';
+import { Button, EmptyState, Screen, SearchField, Segments } from '@/components';
+import { List } from '@/components/List';
 import { SheetButtons } from '@/features/sheets';
 import { useApi, useApiList } from '@/hooks/useApi';
 import { useFormat } from '@/hooks/useFormat';

@@ -6,7 +6,8 @@ import {
 } from '@seller-console/domain/inventory';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button, Card, Column, Divider, EmptyState, IconButton, List, Row, Screen, Text } from '@/components';
+import { Button, Card, Column, Divider, EmptyState, IconButton, Row, Screen, Text } from '@/components';
+import { List } from '@/components/List';
 import { space } from '@/constants/theme';
 import { MediaImage } from '@/features/media';
 import { useApi, useApiList } from '@/hooks/useApi';

@@ -11,12 +11,12 @@ import {
   Icon,
   IconButton,
   IconTile,
-  List,
   Row,
   Screen,
   Text,
   type IconName,
 } from '@/components';
+import { List } from '@/components/List';
 import { space, type ToneName } from '@/constants/theme';
 import { useAction } from '@/hooks/useAction';
 import { useApiList } from '@/hooks/useApi';

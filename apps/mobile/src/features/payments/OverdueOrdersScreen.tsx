@@ -1,7 +1,8 @@
 import { OVERDUE_AFTER_DAYS as days, paymentApi } from '@seller-console/domain/payments';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { EmptyState, List, Notice, Pill, Screen } from '@/components';
+import { EmptyState, Notice, Pill, Screen } from '@/components';
+import { List } from '@/components/List';
 import { space } from '@/constants/theme';
 import { useApiList } from '@/hooks/useApi';
 import { useFormat } from '@/hooks/useFormat';

@@ -1,6 +1,7 @@
 import type { ComponentProps, ReactElement, ReactNode } from 'react';
 import { ScrollView } from 'react-native';
-import { Column, List, SplitView, Text } from '@/components';
+import { Column, SplitView, Text } from '@/components';
+import { List } from '@/components/List';
 import { space } from '@/constants/theme';
 import { useLayout } from '@/hooks/useLayout';
 

@@ -1,17 +1,8 @@
 import { categoryApi, productApi, type Product } from '@seller-console/domain/products';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import {
-  Button,
-  Checkbox,
-  Chips,
-  EmptyState,
-  IconButton,
-  List,
-  Row,
-  Screen,
-  SearchField,
-} from '@/components';
+import { Button, Checkbox, Chips, EmptyState, IconButton, Row, Screen, SearchField } from '@/components';
+import { List } from '@/components/List';
 import { FeaturedToggle, useFeatureProducts } from '@/features/featuring';
 import { useApi, useApiList } from '@/hooks/useApi';
 import { useLayout } from '@/hooks/useLayout';

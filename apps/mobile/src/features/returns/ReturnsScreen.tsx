@@ -1,7 +1,8 @@
 import { MAX_APPROVED_TOGETHER, returnApi, returnStatus } from '@seller-console/domain/returns';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button, EmptyState, IconButton, List, Row, Screen, SearchField, Segments } from '@/components';
+import { Button, EmptyState, IconButton, Row, Screen, SearchField, Segments } from '@/components';
+import { List } from '@/components/List';
 import { useApi, useApiList } from '@/hooks/useApi';
 import { useMinuteTick } from '@/hooks/useMinuteTick';
 import { useSearch } from '@/hooks/useSearch';
