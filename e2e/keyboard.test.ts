@@ -64,6 +64,16 @@ test.each([
   await expect(page.getByText('Orders in this payout')).toBeVisible();
 });
 
+test('the keyboard does not wander into a tab that is out of sight', async () => {
+  const page = await app.open(await app.newSeller(), '/');
+  await use(page.getByRole('link', { name: 'Orders' }), 'Enter');
+  await expect(page.getByRole('heading', { name: 'Orders', exact: true })).toBeVisible();
+  for (let tabs = 0; tabs < 30; tabs++) {
+    await page.keyboard.press('Tab');
+    await expect(page.locator('[aria-hidden=true] :focus')).toHaveCount(0);
+  }
+});
+
 test('Space works a switch', async () => {
   const seller = await app.newSeller();
   await seller.product({ name: 'Mugs' });

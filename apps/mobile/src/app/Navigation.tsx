@@ -8,13 +8,13 @@ import { useTheme } from '@/hooks/useTheme';
 import type { StackRoutes } from '@/lib/routes';
 import { isTab, navigationRef } from '@/services/navigation';
 import { keepAccount } from '@/services/session';
-import { deferred } from './deferred';
+import { screenNamed } from './deferred';
 import { SCREENS } from './screens';
 import { SellerNavigator } from './SellerNavigator';
 import { SheetLayer } from './SheetLayer';
 
-const SignIn = deferred('SignIn');
-const Registration = deferred('Registration');
+const SignIn = screenNamed('SignIn');
+const Registration = screenNamed('Registration');
 
 function pathsOf(tabs: boolean): Record<string, string> {
   const screens = Object.entries(SCREENS).filter(([name]) => isTab(name) === tabs);

@@ -2,9 +2,12 @@ import { useEffect, type ComponentType, type ReactElement } from 'react';
 import { create } from 'zustand';
 import { Column, Missing } from '@/components';
 import { CrashBoundary } from '@/features/accounts/CrashBoundary';
+import HomeScreen from '@/features/home/HomeScreen';
+import type { Routes } from '@/lib/routes';
 import { useOnline } from '@/services/connectivity';
 
 export type LaterCode = typeof import('./later-code');
+export type ScreenName = Exclude<keyof Routes, 'Tabs'> | 'SignIn' | 'Registration';
 
 const useDownload = create<{ code?: LaterCode; error: Error | null }>(() => ({ error: null }));
 
@@ -33,10 +36,11 @@ function DownloadFailure(): ReactElement | null {
   );
 }
 
-/** A screen from the later code. Unlike React.lazy, it shows at once when that is here, and can try again. */
-export function deferred(name: keyof LaterCode): ComponentType {
-  return function DeferredScreen(): ReactElement {
-    const Screen = useLaterCode(true)?.[name];
+/** Unlike React.lazy, a screen from the later code shows at once when that is here, and can try again. */
+export function screenNamed(name: ScreenName): ComponentType {
+  return function NamedScreen(): ReactElement {
+    const code = useLaterCode(name !== 'Home');
+    const Screen = name === 'Home' ? HomeScreen : code?.[name];
     if (!Screen) return <DownloadFailure />;
     return (
       <CrashBoundary>

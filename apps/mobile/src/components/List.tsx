@@ -25,6 +25,8 @@ interface ListProps<Item> extends Omit<FlashListProps<Item>, 'data' | 'renderIte
 }
 
 const Gap = (): ReactElement => <Box style={{ height: space.sm }} />;
+/** The first screenful is then measured in two passes, not a pass for every two rows. */
+const wholeScreen = { initialDrawBatchSize: 12 };
 const keepAtTop = { disabled: true };
 
 export function List<Item extends { id: string }>({
@@ -45,6 +47,7 @@ export function List<Item extends { id: string }>({
       onEndReached={() => source.hasNextPage && !source.isFetchingNextPage && void source.fetchNextPage?.()}
       onEndReachedThreshold={2}
       drawDistance={useAfterPaint() ? 600 : 0}
+      overrideProps={wholeScreen}
       maintainVisibleContentPosition={keepAtTop}
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={{

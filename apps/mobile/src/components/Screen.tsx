@@ -1,11 +1,12 @@
 import { useIsFocused, useNavigation } from '@react-navigation/native';
 import { useEffect, type ReactElement, type ReactNode } from 'react';
-import { KeyboardAvoidingView, Platform, ScrollView, View } from 'react-native';
+import { KeyboardAvoidingView, Platform, ScrollView } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { size, space } from '@/constants/theme';
 import { useLayout } from '@/hooks/useLayout';
 import { themedStyles } from '@/hooks/useTheme';
 import { OfflineBanner } from './OfflineBanner';
+import { Box } from './primitives';
 import { OVERLAP, ScreenHeader, type HeaderProps } from './ScreenHeader';
 import { Column, Row } from './Stack';
 
@@ -29,6 +30,9 @@ const zoomable = Platform.select({
   },
 });
 
+/** A browser keeps the other tabs behind the open one, where the keyboard would still reach them. */
+const behind = Platform.select({ web: { contentVisibility: 'hidden' } as object });
+
 export function Screen({
   overlap,
   toolbar,
@@ -47,8 +51,8 @@ export function Screen({
   const margins = { paddingHorizontal: gutter };
 
   return (
-    <KeyboardAvoidingView behavior="padding" style={[styles.page, zoomed?.page]}>
-      <View
+    <KeyboardAvoidingView behavior="padding" style={[styles.page, zoomed?.page, !focused && behind]}>
+      <Box
         style={[
           styles.column,
           zoomed?.column,
@@ -57,9 +61,9 @@ export function Screen({
       >
         <ScreenHeader {...header} overlapped={Boolean(overlap)} />
         {overlap && (
-          <View style={{ marginTop: -OVERLAP, paddingHorizontal: gutter + (wide ? space.lg : 0) }}>
+          <Box style={{ marginTop: -OVERLAP, paddingHorizontal: gutter + (wide ? space.lg : 0) }}>
             {overlap}
-          </View>
+          </Box>
         )}
         {focused && <OfflineBanner />}
         {toolbar && (
@@ -68,7 +72,7 @@ export function Screen({
           </Column>
         )}
         {body === 'fill' ? (
-          <View style={styles.fill}>{children}</View>
+          <Box style={styles.fill}>{children}</Box>
         ) : (
           <ScrollView
             tabIndex={0}
@@ -83,7 +87,7 @@ export function Screen({
             {footer}
           </Row>
         )}
-      </View>
+      </Box>
     </KeyboardAvoidingView>
   );
 }
@@ -93,8 +97,8 @@ export function SplitView({ list, detail }: { list: ReactNode; detail: ReactNode
   const styles = useStyles();
   return (
     <Row gap="lg" align="stretch" grow style={styles.split}>
-      <View style={styles.listPane}>{list}</View>
-      <View style={styles.fill}>{detail}</View>
+      <Box style={styles.listPane}>{list}</Box>
+      <Box style={styles.fill}>{detail}</Box>
     </Row>
   );
 }

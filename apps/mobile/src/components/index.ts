@@ -1,4 +1,5 @@
 // All of these load with Home. List and Bound bring large libraries, so they are imported from their own files.
+export { AfterPaint } from './AfterPaint';
 export { Button, IconButton } from './Button';
 export { Card, Fact, Figure, LinkRow, Notice } from './Card';
 export { Checkbox, Chips, Segments, Toggle, type Option } from './Choices';

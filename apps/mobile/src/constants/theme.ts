@@ -77,6 +77,8 @@ const dark: Theme = {
 export const themes = { light, dark };
 export const space = { xxs: 2, xs: 4, sm: 8, md: 12, lg: 16, xl: 24, xxl: 32 } as const;
 export const radius = { control: 10, tile: 12, card: 16, pill: 20, sheet: 24 } as const;
+/** Opacities. */
+export const dimmed = { pressed: 0.65, disabled: 0.45 } as const;
 export const breakpoints = { sidebar: 768, desktop: 1024 } as const;
 export const size = {
   touch: 44,

@@ -1,7 +1,7 @@
 import type { Endpoint, Page, RequestOf, RequestParts, ResponseOf } from '@seller-console/domain';
 import { keepPreviousData, useInfiniteQuery, useQuery } from '@tanstack/react-query';
 import type { InfiniteData, QueryKey, UseInfiniteQueryResult, UseQueryResult } from '@tanstack/react-query';
-import { useMemo } from 'react';
+import { createContext, useContext, useMemo } from 'react';
 import { api, type ApiInput } from '@/services/api';
 import { useOnline } from '@/services/connectivity';
 
@@ -12,7 +12,12 @@ interface ReadOptions {
 }
 
 export type ItemOf<E> = ResponseOf<E> extends Page<infer Item> ? Item : never;
-export type ApiList<E> = UseInfiniteQueryResult<InfiniteData<ResponseOf<E>>> & { items: ItemOf<E>[] };
+type Paged<E> = UseInfiniteQueryResult<InfiniteData<ResponseOf<E>>>;
+type ListState = 'data' | 'error' | 'isPlaceholderData' | 'hasNextPage' | 'isFetchingNextPage';
+export type ApiList<E> = Pick<Paged<E>, ListState | 'refetch' | 'fetchNextPage'> & { items: ItemOf<E>[] };
+
+/** False inside a tab that is drawn ahead of its first visit: it shows what is cached, and fetches nothing. */
+export const VisitedContext = createContext(true);
 
 /** With no input, the prefix of every key of that endpoint. A paged list's key ends in "pages". */
 export function keyOf(endpoint: Endpoint, { params, query }: RequestParts = {}): QueryKey {
@@ -32,6 +37,7 @@ export function useApi<E extends Endpoint>(
     meta: { topics: endpoint.topics },
     placeholderData: keepPrevious && online ? (keepPreviousData as never) : undefined,
     enabled,
+    subscribed: useContext(VisitedContext),
   });
 }
 
@@ -54,8 +60,20 @@ export function useApiList<E extends Endpoint>(
     meta: { topics: endpoint.topics },
     placeholderData: keepPrevious && online ? keepPreviousData : undefined,
     enabled,
+    subscribed: useContext(VisitedContext),
   });
   const pages = list.data?.pages as Page<ItemOf<E>>[] | undefined;
   const items = useMemo(() => pages?.flatMap((page) => page.items) ?? [], [pages]);
-  return { ...list, items } as ApiList<E>;
+  // A query draws again for each property that was read, so spreading it would redraw the rows at every fetch.
+  const { data, error, isPlaceholderData, hasNextPage, isFetchingNextPage, refetch, fetchNextPage } = list;
+  return {
+    items,
+    data,
+    error,
+    isPlaceholderData,
+    hasNextPage,
+    isFetchingNextPage,
+    refetch,
+    fetchNextPage,
+  } as ApiList<E>;
 }

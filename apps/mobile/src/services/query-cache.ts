@@ -11,6 +11,7 @@ const CACHE_AGE_MS = 14 * 86_400_000;
 /** Android refuses a stored value over 2 MB. */
 export const MAX_CACHE_CHARACTERS = 1_000_000;
 const PAGES_KEPT = 2;
+const STORE_AFTER_MS = 150;
 
 export const queryClient = new QueryClient({
   defaultOptions: {
@@ -73,12 +74,15 @@ function serializeCache(client: PersistedClient): string {
   return envelope(kept);
 }
 
+const pause = (ms: number): Promise<void> => new Promise((resolve) => setTimeout(resolve, ms));
+
 export function persistenceFor(userId: string): Omit<PersistQueryClientOptions, 'queryClient'> {
   return {
     persister: createAsyncStoragePersister({
       storage: accountStorage(userId),
       key: CACHE_KEY,
-      serialize: serializeCache,
+      // Opening a screen changes the cache, and must not wait for it to be stored.
+      serialize: (client) => pause(STORE_AFTER_MS).then(() => serializeCache(client)),
       throttleTime: 500,
     }),
     maxAge: CACHE_AGE_MS,

@@ -2,7 +2,19 @@ import { productApi } from '@seller-console/domain/products';
 import { period as periodName, statisticsApi, type Statistics } from '@seller-console/domain/statistics';
 import { useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button, Card, Column, Figure, Loaded, Notice, Row, Screen, Segments, Text } from '@/components';
+import {
+  AfterPaint,
+  Button,
+  Card,
+  Column,
+  Figure,
+  Loaded,
+  Notice,
+  Row,
+  Screen,
+  Segments,
+  Text,
+} from '@/components';
 import { ProductPicker } from '@/features/products';
 import { useApi } from '@/hooks/useApi';
 import { useFormat } from '@/hooks/useFormat';
@@ -136,7 +148,7 @@ export default function StatisticsScreen(): ReactElement {
               <SalesTrend key={`${period} ${productId}`} stats={stats} />
             </Card>
             {!productId && <Lifetime stats={stats} />}
-            {!productId && <Breakdown stats={stats} />}
+            <AfterPaint>{!productId && <Breakdown stats={stats} />}</AfterPaint>
           </>
         )}
       </Loaded>

@@ -1,7 +1,7 @@
 import type { OrderStanding } from '@seller-console/domain/orders';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Card, Column, Notice, ORDER_TONES, Pill, Row, Text } from '@/components';
+import { AfterPaint, Card, Column, Notice, ORDER_TONES, Pill, Row, Text } from '@/components';
 import { OrderReturns } from '@/features/returns';
 import { useFormat } from '@/hooks/useFormat';
 import { Shortages } from '../Shortages';
@@ -56,9 +56,9 @@ export function OrderBody({
       {order.status === 'delivered' && <OrderReturns orderId={order.id} />}
     </>
   );
+  const payment = <PaymentCard order={order} />;
   const facts = (
     <>
-      <PaymentCard order={order} />
       <ShippingCard order={order} onCorrect={() => work.ship(order)} />
       <BuyerCard order={order} />
     </>
@@ -68,8 +68,11 @@ export function OrderBody({
     return (
       <Column>
         {goods}
-        {facts}
-        {history}
+        {payment}
+        <AfterPaint>
+          {facts}
+          {history}
+        </AfterPaint>
       </Column>
     );
   return (
@@ -78,7 +81,10 @@ export function OrderBody({
         {goods}
         {history}
       </Column>
-      <Column style={{ flex: 2 }}>{facts}</Column>
+      <Column style={{ flex: 2 }}>
+        {payment}
+        {facts}
+      </Column>
     </Row>
   );
 }
