@@ -8,7 +8,7 @@ import { useTheme } from '@/hooks/useTheme';
 import type { StackRoutes } from '@/lib/routes';
 import { isTab, navigationRef } from '@/services/navigation';
 import { keepAccount } from '@/services/session';
-import { screenNamed } from './deferred';
+import { screenNamed } from './screenNamed';
 import { SCREENS } from './screens';
 import { SellerNavigator } from './SellerNavigator';
 import { SheetLayer } from './SheetLayer';

@@ -4,7 +4,7 @@ import { Column, Row } from '@/components';
 import { useLayout } from '@/hooks/useLayout';
 import { isTab } from '@/services/navigation';
 import { AfterFirstScreen } from './AfterFirstScreen';
-import { screenNamed, type ScreenName } from './deferred';
+import { screenNamed, type ScreenName } from './screenNamed';
 import { SCREENS } from './screens';
 import { Sidebar } from './Sidebar';
 import { TabScreens } from './TabScreens';

@@ -1,9 +1,11 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { useIsFocused } from '@react-navigation/native';
 import { startTransition, useEffect, useState, type ComponentType, type ReactElement } from 'react';
+import { useAfterPaint } from '@/hooks/useAfterPaint';
 import { VisitedContext } from '@/hooks/useApi';
 import { TAB_NAMES } from '@/services/navigation';
-import { screenNamed, useLaterCode } from './deferred';
+import { useLaterCode } from './useLaterCode';
+import { screenNamed } from './screenNamed';
 import { TabBar } from './TabBar';
 
 const DRAW_AHEAD_EVERY_MS = 700;
@@ -14,8 +16,8 @@ function quietUntilVisited(Screen: ComponentType): ComponentType {
   const screen = <Screen />;
   return function Tab(): ReactElement {
     const focused = useIsFocused();
-    const [visited, setVisited] = useState(focused);
-    if (focused && !visited) setVisited(true);
+    const [openedOnIt] = useState(focused);
+    const visited = useAfterPaint(focused) || openedOnIt;
     return <VisitedContext value={visited}>{screen}</VisitedContext>;
   };
 }

@@ -1,9 +1,7 @@
 import type { Home } from '@seller-console/domain/home';
-import { useIsRestoring } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Column, Loaded, Row, Screen } from '@/components';
-import { useAfterPaint } from '@/hooks/useAfterPaint';
 import { useLayout } from '@/hooks/useLayout';
 import { useSeller } from '@/services/session-store';
 import { FeaturedShelf } from './FeaturedShelf';
@@ -11,7 +9,7 @@ import { FirstProduct, SellerNotice } from './Notices';
 import { PayoutCard } from './PayoutCard';
 import { QuickLinks } from './QuickLinks';
 import { SalesCard } from './SalesCard';
-import { useHome } from './useHome';
+import { useHome, useHomePainted } from './useHome';
 import { WaitingOrders } from './WaitingOrders';
 import { WorkTiles } from './WorkTiles';
 
@@ -55,8 +53,7 @@ export default function HomeScreen(): ReactElement {
   const { wide, desktop } = useLayout();
   const { businessName } = useSeller();
   const query = useHome();
-  const restoring = useIsRestoring();
-  const painted = useAfterPaint(!restoring && !query.isLoading);
+  const painted = useHomePainted();
   return (
     <Screen title={t('common.nav.Home')} subtitle={businessName} level="tab" icon="home-outline">
       <SellerNotice />

@@ -1,7 +1,8 @@
 import { today } from '@seller-console/domain';
 import { homeApi, type Home } from '@seller-console/domain/home';
-import type { UseQueryResult } from '@tanstack/react-query';
+import { useIsRestoring, type UseQueryResult } from '@tanstack/react-query';
 import { useEffect } from 'react';
+import { useAfterPaint } from '@/hooks/useAfterPaint';
 import { useApi } from '@/hooks/useApi';
 import { useMinuteTick } from '@/hooks/useMinuteTick';
 import { useSeller } from '@/services/session-store';
@@ -17,4 +18,11 @@ export function useHome(): UseQueryResult<Home> {
     if (ticks > 0 && date !== today(timeZone)) void refetch();
   }, [ticks, date, timeZone, refetch]);
   return query;
+}
+
+/** True from the frame after Home's figures, or word that there are none, could first be shown. */
+export function useHomePainted(): boolean {
+  const restoring = useIsRestoring();
+  const { isLoading } = useApi(homeApi.get, {});
+  return useAfterPaint(!restoring && !isLoading);
 }
