@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import type { Shortage } from '@seller-console/domain/inventory';
 import { orderApi, type Order } from '@seller-console/domain/orders';
 import type { ReactElement } from 'react';
@@ -14,7 +15,6 @@ export interface Blocked {
 
 interface BlockedSheetProps {
   blocked: Blocked;
-  visible: boolean;
   accepting: boolean;
   onAccept(): void;
   onAdjust(productId: string): void;
@@ -24,20 +24,20 @@ interface BlockedSheetProps {
 /** Starts from the refusal, then follows the stock, so the order can be accepted here once it is covered. */
 export function BlockedSheet({
   blocked,
-  visible,
   accepting,
   onAccept,
   onAdjust,
   onClose,
 }: BlockedSheetProps): ReactElement {
   const { t } = useTranslation();
+  const focused = useIsFocused();
   const { order } = blocked;
   const latest = useApi(orderApi.get, { params: { id: order.id } });
   const { shortages } = latest.data && latest.dataUpdatedAt > blocked.at ? latest.data : blocked;
   const covered = shortages.length === 0;
   return (
     <Sheet
-      visible={visible}
+      visible={focused}
       title={t('orders.shortage.title')}
       subtitle={t('orders.numbered', { number: order.number })}
       onClose={onClose}

@@ -1,4 +1,3 @@
-import { useIsFocused } from '@react-navigation/native';
 import { Refusal } from '@seller-console/domain';
 import type { Shortage } from '@seller-console/domain/inventory';
 import { orderApi, type Order } from '@seller-console/domain/orders';
@@ -31,7 +30,6 @@ interface Form {
 
 export function useOrderWork(onAccepted?: (order: Order) => void): OrderWork {
   const { t } = useTranslation();
-  const focused = useIsFocused();
   // An accepted order stays here, so its button cannot be pressed again before the list has caught up.
   const [accepting, setAccepting] = useState<string[]>([]);
   const [blocked, setBlocked] = useState<Blocked>();
@@ -85,7 +83,6 @@ export function useOrderWork(onAccepted?: (order: Order) => void): OrderWork {
       {blocked && (
         <BlockedSheet
           blocked={blocked}
-          visible={focused}
           accepting={isAccepting(blocked.order)}
           onAccept={() => void accept(blocked.order)}
           onAdjust={setAdjusting}
