@@ -4,6 +4,7 @@ import { Column, Row } from '@/components';
 import { useLayout } from '@/hooks/useLayout';
 import { isTab } from '@/services/navigation';
 import { AfterFirstScreen } from './AfterFirstScreen';
+import { screenLayout, stackOptions } from './covering';
 import { screenNamed, type ScreenName } from './screenNamed';
 import { SCREENS } from './screens';
 import { Sidebar } from './Sidebar';
@@ -21,7 +22,7 @@ export function SellerNavigator(): ReactElement {
     <Row gap="none" align="stretch" grow>
       {wide && <Sidebar />}
       <Column role="main" gap="none" grow>
-        <Stack.Navigator screenOptions={{ headerShown: false }}>
+        <Stack.Navigator screenOptions={stackOptions} screenLayout={screenLayout}>
           <Stack.Screen name="Tabs" component={TabScreens} />
           {stacked.map((screen) => (
             <Stack.Screen key={screen.name} {...screen} />

@@ -4,9 +4,10 @@ import { startTransition, useEffect, useState, type ComponentType, type ReactEle
 import { useAfterPaint } from '@/hooks/useAfterPaint';
 import { VisitedContext } from '@/hooks/useApi';
 import { TAB_NAMES } from '@/services/navigation';
-import { useLaterCode } from './useLaterCode';
+import { screenLayout } from './covering';
 import { screenNamed } from './screenNamed';
 import { TabBar } from './TabBar';
+import { useLaterCode } from './useLaterCode';
 
 const DRAW_AHEAD_EVERY_MS = 700;
 
@@ -39,7 +40,11 @@ function useTabsDrawn(): number {
 export function TabScreens(): ReactElement {
   const drawn = useTabsDrawn();
   return (
-    <Tabs.Navigator backBehavior="fullHistory" tabBar={(props) => <TabBar {...props} />}>
+    <Tabs.Navigator
+      screenLayout={screenLayout}
+      backBehavior="fullHistory"
+      tabBar={(props) => <TabBar {...props} />}
+    >
       {tabs.map((tab, index) => (
         <Tabs.Screen key={tab.name} {...tab} options={{ headerShown: false, lazy: index >= drawn }} />
       ))}

@@ -30,9 +30,6 @@ const zoomable = Platform.select({
   },
 });
 
-/** A browser keeps the other tabs behind the open one, where the keyboard would still reach them. */
-const behind = Platform.select({ web: { contentVisibility: 'hidden' } as object });
-
 export function Screen({
   overlap,
   toolbar,
@@ -51,7 +48,7 @@ export function Screen({
   const margins = { paddingHorizontal: gutter };
 
   return (
-    <KeyboardAvoidingView behavior="padding" style={[styles.page, zoomed?.page, !focused && behind]}>
+    <KeyboardAvoidingView behavior="padding" style={[styles.page, zoomed?.page]}>
       <Box
         style={[
           styles.column,
