@@ -4,8 +4,10 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 import { Card, LinkRow, Tappable, Text } from '@/components';
 import { space } from '@/constants/theme';
+/* eslint-disable no-restricted-imports -- An area's index would bring its editors into the first download. */
 import { StockFlag } from '@/features/featuring/StockFlag';
 import { MediaImage } from '@/features/media/MediaImage';
+/* eslint-enable no-restricted-imports */
 import { useFormat } from '@/hooks/useFormat';
 import { useLayout } from '@/hooks/useLayout';
 import { open } from '@/services/navigation';
