@@ -5,7 +5,7 @@ import { productApi } from '@seller-console/domain/products';
 import { expect, test } from 'vitest';
 import { apiClient } from '../src/client/api-client';
 import { sandboxSettings } from './support/paying-server';
-import { furnishedSeller, routeName, samplePayload, sampleRequest } from './support/sample-requests';
+import { furnishedSeller, routeName, sampleFields, sampleRequest } from './support/sample-requests';
 import { testServer } from './support/test-server';
 
 const server = await testServer((await sandboxSettings()).environment);
@@ -100,7 +100,7 @@ test.each(server.endpoints.map((endpoint) => [routeName(endpoint), endpoint] as 
 
 test('socket events answer bad input with a refusal, never a fault', async () => {
   const socket = await seller.connect();
-  const { threadId, clientId, body, upToSeq } = samplePayload(seller);
+  const { threadId, clientId, body, upToSeq } = sampleFields(seller);
   for (const event of Object.keys(CLIENT_EVENTS)) {
     for (const payload of spoiled({ threadId, clientId, body, upToSeq })) {
       expect((await socket.emitWithAck(event, payload)).error?.status ?? 200).toBeLessThan(500);

@@ -10,7 +10,7 @@ import { sandboxSettings } from './support/paying-server';
 import {
   furnishedSeller,
   routeName,
-  samplePayload,
+  sampleFields,
   sampleRequest,
   type SampleRequest,
 } from './support/sample-requests';
@@ -132,7 +132,7 @@ describe.each(Object.keys(CLIENT_EVENTS))('the socket event %s', (event) => {
       const stranger = await connect(other.accessToken);
       const formerStaff = await connect(removed.accessToken).catch(() => stranger);
       for (const socket of [stranger, formerStaff]) {
-        const answer = await socket.emitWithAck(event, samplePayload(victim));
+        const answer = await socket.emitWithAck(event, sampleFields(victim));
         expect(JSON.stringify(answer)).not.toContain(SECRET);
         if (event !== 'thread:leave') expect([403, 404]).toContain(answer.error.status);
       }
@@ -140,8 +140,8 @@ describe.each(Object.keys(CLIENT_EVENTS))('the socket event %s', (event) => {
 
   test('works for staff, and lets a suspended seller only read', async () => {
     const staff = await connect((await newStaff(server, other)).accessToken);
-    expect(await staff.emitWithAck(event, samplePayload(other))).not.toHaveProperty('error');
-    const answer = await (await connect(suspended.accessToken)).emitWithAck(event, samplePayload(suspended));
+    expect(await staff.emitWithAck(event, sampleFields(other))).not.toHaveProperty('error');
+    const answer = await (await connect(suspended.accessToken)).emitWithAck(event, sampleFields(suspended));
     expect(answer.error?.code).toBe(event === 'message:send' ? 'suspended' : undefined);
   });
 });

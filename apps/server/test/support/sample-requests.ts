@@ -79,7 +79,7 @@ function recordsOf(own: Furnished): Record<string, string> {
 }
 
 /** A plausible value for every field name that the API takes. */
-function fieldsOf(own: Furnished): Record<string, unknown> {
+export function sampleFields(own: Furnished): Record<string, unknown> {
   const now = new Date().toISOString();
   const [productId, orderId, imageIds] = [own.item.id, own.placed.id, [own.image.id]];
   return {
@@ -200,7 +200,7 @@ export function sampleRequest(
   inPath: Furnished,
   inFields: Furnished = inPath,
 ): SampleRequest {
-  const fields = fieldsOf(inFields);
+  const fields = sampleFields(inFields);
   const fill = (schema: Endpoint['body']) => {
     const names = Object.keys((schema as { shape?: object } | undefined)?.shape ?? {});
     return Object.fromEntries(names.filter((name) => name in fields).map((name) => [name, fields[name]]));
@@ -218,8 +218,4 @@ export function sampleRequest(
       throw new Error(`Teach sample-requests.ts the ${part} of ${routeName(endpoint)}: ${fault.message}`);
   }
   return request;
-}
-
-export function samplePayload(own: Furnished): Record<string, unknown> {
-  return fieldsOf(own);
 }

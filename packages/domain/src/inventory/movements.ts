@@ -31,7 +31,6 @@ export type StockMovement = z.infer<typeof movementSchema>;
 
 /** The other reasons belong to orders and returns, which write their own movements. */
 export const adjustmentReason = z.enum(['restock', 'correction'], 'Choose restock or correction.');
-export type AdjustmentReason = z.infer<typeof adjustmentReason>;
 
 export const movementNote = text(0, 500);
 
@@ -47,7 +46,6 @@ export const countBasis = z.object({
   onShelf: wholeNumber(0, Number.MAX_SAFE_INTEGER),
   revision: wholeNumber(0, Number.MAX_SAFE_INTEGER),
 });
-export type CountBasis = z.infer<typeof countBasis>;
 
 export const countFields = z.object({
   counted: wholeNumber(0),

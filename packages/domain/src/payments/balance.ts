@@ -44,7 +44,6 @@ export const overdueOrderSchema = z.object({
   daysSinceShipped: z.number(),
   payoutAmount: decimal,
 });
-export type OverdueOrder = z.infer<typeof overdueOrderSchema>;
 
 export const overdueOrdersSchema = pageSchema(overdueOrderSchema).extend({
   count: z.number(),

@@ -4,7 +4,6 @@ import { date, decimal, id } from '../fields';
 import { period } from './periods';
 
 export const salesPointSchema = z.object({ start: z.iso.date(), sales: decimal });
-export type SalesPoint = z.infer<typeof salesPointSchema>;
 
 /** Buyers within one degree of latitude and longitude, at their mean position; or a country's other orders. */
 export const salesLocationSchema = z.object({
@@ -17,7 +16,6 @@ export const salesLocationSchema = z.object({
 export type SalesLocation = z.infer<typeof salesLocationSchema>;
 
 export const categorySalesSchema = z.object({ categoryId: id, name: z.string(), sales: decimal });
-export type CategorySales = z.infer<typeof categorySalesSchema>;
 
 export const statisticsSchema = z.object({
   period,

@@ -1,2 +1,1 @@
 export { tokenIdentifier } from './access-tokens';
-export { getSeller } from './sellers';

@@ -8,7 +8,7 @@ const HOUR = 60 * MINUTE;
 const DAY = 24 * HOUR;
 
 /** A client is an IP address, which a whole office or a load test may share. Durations are in seconds. */
-export const LIMITS = {
+const LIMITS = {
   wrongPasswordsByAddress: { points: 10, duration: 15 * MINUTE },
   wrongPasswordsByClient: { points: 1000, duration: 15 * MINUTE },
   codesByAddress: { points: 10, duration: 15 * MINUTE },

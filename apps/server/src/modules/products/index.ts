@@ -1,3 +1,3 @@
 export { listCatalogue } from './catalogue';
-export { getProduct, lockProduct, presentProduct, readProduct } from './queries';
+export { lockProduct, presentProduct, readProduct } from './queries';
 export type { ProductRow } from './tables';

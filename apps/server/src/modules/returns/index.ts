@@ -1,1 +1,0 @@
-export type { RefundRow, ReturnRow } from './tables';
