@@ -3,6 +3,7 @@ import { AREAS } from './areas';
 import { tokenIdentifier } from './modules/accounts';
 import { openPool, queryBuilder } from './platform/database/connection';
 import { migrate } from './platform/database/migrate';
+import { sendAlone } from './platform/database/round-trip';
 import { createHttpApp } from './platform/http/app';
 import { forgetOldKeys } from './platform/http/idempotency';
 import { Router } from './platform/http/router';
@@ -37,7 +38,7 @@ export async function startServer(options: ServerOptions): Promise<RunningServer
   const onError = (err: Error): void => app.log.warn({ err }, 'database connection failed');
   const jobs = [forgetOldKeys, ...AREAS.flatMap((area) => area.jobs ?? [])];
 
-  const pool = openPool(databaseUrl, { max: settings.DATABASE_POOL_SIZE, pipeline: true }, onError);
+  const pool = openPool(databaseUrl, { max: settings.DATABASE_POOL_SIZE }, onError);
   // Kept apart, so that busy requests delay no live event and job locks starve no request.
   const livePool = openPool(databaseUrl, { max: 2 }, onError);
   const jobPool = openPool(databaseUrl, { max: jobs.length, idleTimeoutMillis: 30_000 }, onError);
@@ -47,7 +48,7 @@ export async function startServer(options: ServerOptions): Promise<RunningServer
     throw error;
   });
 
-  const db = queryBuilder((query) => pool.query(query));
+  const db = queryBuilder((statement) => sendAlone(pool, statement));
   const identify = tokenIdentifier(db, settings);
   const live = openLive({ server: app.server, pool: livePool, identify, onError });
   const services: Services = { settings, pool, db, live, log: app.log, wakeJob: (name) => runner.wake(name) };

@@ -3,6 +3,7 @@ import { isCountry } from './countries';
 import { isCurrency } from './currencies';
 
 export const MAX_QUANTITY = 1_000_000_000;
+export const DEFAULT_PAGE = 50;
 export const MAX_PAGE = 200;
 
 // PostgreSQL stores neither NUL nor half of a surrogate pair.
@@ -57,7 +58,7 @@ export const noFields = z.object({});
 
 export const pageQuery = z.object({
   cursor: z.string().max(2000).optional(),
-  limit: z.coerce.number<number>().pipe(wholeNumber(1, MAX_PAGE)).default(50),
+  limit: z.coerce.number<number>().pipe(wholeNumber(1, MAX_PAGE)).default(DEFAULT_PAGE),
 });
 export type PageQuery = z.output<typeof pageQuery>;
 

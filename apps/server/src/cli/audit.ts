@@ -10,7 +10,7 @@ const MOST_SHOWN = 200;
 
 /** Reads one snapshot, so it can run while the server takes writes. */
 async function findDifferences(databaseUrl: string): Promise<string[]> {
-  const pool = openPool(databaseUrl, { max: 1, pipeline: true }, () => undefined);
+  const pool = openPool(databaseUrl, { max: 1 }, () => undefined);
   try {
     await migrate(pool);
     const byArea = await inSnapshot(pool, (db) =>

@@ -1,6 +1,7 @@
 import { Refusal, requestPath } from '@seller-console/domain';
 import type { Endpoint, RefusalBody, RequestOf, RequestParts, ResponseOf } from '@seller-console/domain';
-import { Agent, FormData, request } from 'undici';
+import { Agent, FormData } from 'undici';
+import { exchange } from '../platform/http/exchange';
 
 export interface CallOptions {
   idempotencyKey?: string;
@@ -27,8 +28,9 @@ export function apiClient(origin: string, token?: string | (() => Promise<string
   return async <E extends Endpoint>(endpoint: E, input: RequestParts & CallOptions) => {
     const json = !input.files && endpoint.method !== 'GET';
     const bearer = typeof token === 'function' ? await token() : token;
-    const response = await request(origin + requestPath(endpoint, input), {
-      dispatcher,
+    const { status, body } = await exchange(dispatcher, {
+      origin,
+      path: requestPath(endpoint, input),
       method: endpoint.method,
       headers: {
         authorization: bearer && `Bearer ${bearer}`,
@@ -37,12 +39,7 @@ export function apiClient(origin: string, token?: string | (() => Promise<string
       },
       body: json ? JSON.stringify(input.body ?? {}) : input.files && multipartBody(input.files, input.body),
     });
-    if (response.statusCode !== 200) {
-      throw new Refusal(response.statusCode, (await response.body.json()) as RefusalBody);
-    }
-    const answer = endpoint.response
-      ? await response.body.json()
-      : Buffer.from(await response.body.arrayBuffer());
-    return answer as ResponseOf<E>;
+    if (status !== 200) throw new Refusal(status, JSON.parse(body.toString()) as RefusalBody);
+    return (endpoint.response ? JSON.parse(body.toString()) : body) as ResponseOf<E>;
   };
 }

@@ -35,7 +35,7 @@ export async function actForSeller<Result>(
   who: { seller: SellerContext; actor: string },
   work: (tx: SellerTransaction) => Promise<Result>,
 ): Promise<Result> {
-  const { db, withCommit, afterCommit } = transaction;
+  const { db, defer, afterCommit } = transaction;
   const sellerId = who.seller.id;
   const totals = new Map<TotalName, number>();
   const events: { type: MarketplaceEventType; data: unknown }[] = [];
@@ -50,13 +50,13 @@ export async function actForSeller<Result>(
       afterCommit(() => services.live.io.to(room).emit(event, payload)),
   });
   if (events.length > 0) {
-    withCommit(
+    defer(
       sql`insert into events (seller_id, type, data)
           select ${sellerId}, event ->> 'type', event -> 'data'
           from jsonb_array_elements(${JSON.stringify(events)}) as event`.compile(db),
     );
   }
-  if (totals.size > 0) withCommit(additionToTotals(sellerId, totals).compile(db));
+  if (totals.size > 0) defer(additionToTotals(sellerId, totals).compile(db));
   return result;
 }
 

@@ -47,7 +47,7 @@ function transactAs<Answer>(
   return transact(services.pool, (transaction) => {
     if (!key) return work(transaction);
     const fingerprint = fingerprintOf(services.settings.SIGNING_KEY, [request.routeOptions.url, body], []);
-    return once(transaction.db, { caller: `auth:${subject}`, key, fingerprint }, () => work(transaction));
+    return once(transaction, { caller: `auth:${subject}`, key, fingerprint }, () => work(transaction));
   });
 }
 

@@ -24,7 +24,7 @@ async function someoneWaits(): Promise<boolean> {
 
 /** Changes the zone while a transaction is between its two steps, and gives the zone that the seller ends in. */
 async function changeZoneBetween(
-  first: (tx: SellerTransaction, productId: string) => Promise<void>,
+  first: (tx: SellerTransaction, productId: string) => Promise<unknown>,
   second: typeof first,
 ): Promise<string> {
   const { api, id, product } = await newSeller();

@@ -3,7 +3,7 @@ import type { Message, MessageQuery, Thread, ThreadFilter, ThreadQuery } from '@
 import { sql, type RawBuilder } from 'kysely';
 import * as z from 'zod';
 import { containing } from '../../platform/database/connection';
-import { readCursor, toPage } from '../../platform/database/paging';
+import { pageOfRows, readCursor, toPage } from '../../platform/database/paging';
 import type { SellerScope } from '../../platform/seller-scope';
 import { presentThread, previewOf } from './presenting';
 import { MESSAGE } from './tables';
@@ -76,10 +76,5 @@ export async function listMessages(
       .execute(),
     readThread(scope, threadId),
   ]);
-  return toPage(
-    rows,
-    limit,
-    (row) => row.seq,
-    (row) => row,
-  );
+  return pageOfRows(rows, limit, (row) => row.seq);
 }

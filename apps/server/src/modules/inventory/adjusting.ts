@@ -6,16 +6,18 @@ import {
   type StockMovement,
 } from '@seller-console/domain/inventory';
 import type { SellerTransaction } from '../../platform/seller-transaction';
-import { lockStock, moveProductStock } from './move-stock';
+import { lockStock, moveStock } from './move-stock';
 import { presentMovement } from './movements';
 import { getPosition } from './positions';
+import type { Movement } from './tables';
 
 export async function adjustStock(
   tx: SellerTransaction,
   productId: string,
   { delta, ...cause }: Adjustment,
 ): Promise<StockMovement> {
-  return presentMovement(await moveProductStock(tx, { productId, delta }, cause));
+  const [movement] = await moveStock(tx, [{ productId, delta }], cause);
+  return presentMovement(movement as Movement);
 }
 
 /** Nobody can tell whether a count took in a delivery or another count, so the seller is asked to look again. */

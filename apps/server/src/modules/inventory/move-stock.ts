@@ -1,11 +1,12 @@
+import { randomUUID } from 'node:crypto';
 import { conflict, invalidField, MAX_QUANTITY, notFound } from '@seller-console/domain';
 import type { MovementReason, Shortage } from '@seller-console/domain/inventory';
-import { sql, type RawBuilder } from 'kysely';
+import { sql } from 'kysely';
 import { arrayOf } from '../../platform/database/connection';
 import type { SellerTransaction } from '../../platform/seller-transaction';
 import { notify } from '../notifications';
 import type { ProductRow } from '../products';
-import type { MovementRow } from './tables';
+import type { Movement } from './tables';
 
 export interface StockChange {
   productId: string;
@@ -48,16 +49,15 @@ function raisesAlert({ status, stock, low_stock_threshold: threshold }: LockedSt
   return onSale && ((stock > threshold && after <= threshold) || (stock > 0 && after === 0));
 }
 
-async function writeMovements<Row>(
+/** The only way that stock changes: one movement for each product, all or nothing. It refuses before it writes. */
+export async function moveStock(
   tx: SellerTransaction,
   changes: StockChange[],
   cause: MovementCause,
-  returning: RawBuilder<unknown>,
-): Promise<Row[]> {
+): Promise<Movement[]> {
   const deltas = new Map<string, number>();
   for (const { productId, delta } of changes) deltas.set(productId, (deltas.get(productId) ?? 0) + delta);
-  const ids = [...deltas.keys()];
-  const products = await lockStock(tx, ids);
+  const products = await lockStock(tx, [...deltas.keys()]);
   if (products.length < deltas.size) throw notFound('product');
 
   const deltaOf = (product: LockedStock): number => deltas.get(product.id) ?? 0;
@@ -75,39 +75,36 @@ async function writeMovements<Row>(
       title: after(product) === 0 ? 'Out of stock' : 'Low stock',
       body: `${product.name} has ${after(product)} left.`,
     }));
-  const { rows } = await sql<Row>`
-      with moved as (
-        update products set stock = stock + change.delta
-        from unnest(${arrayOf('uuid', ids)}, ${arrayOf('integer', [...deltas.values()])})
-        as change (product_id, delta)
-        where seller_id = ${tx.seller.id} and id = change.product_id
-        returning seller_id, id, change.delta, stock
-      )
-      insert into stock_movements (seller_id, product_id, delta, stock_after, reason, order_id, note, actor)
-      select seller_id, id, delta, stock,
-        ${cause.reason}, ${cause.orderId ?? null}, ${cause.note || null}, ${tx.actor}
-      from moved ${returning}`.execute(tx.db);
+  const shared = {
+    reason: cause.reason,
+    order_id: cause.orderId ?? null,
+    note: cause.note || null,
+    actor: tx.actor,
+    at: new Date().toISOString(),
+  };
+  const movements = products.map((product) => ({
+    id: randomUUID(),
+    product_id: product.id,
+    delta: deltaOf(product),
+    stock_after: after(product),
+    ...shared,
+  }));
+  const column = (name: 'id' | 'product_id' | 'delta') =>
+    arrayOf(
+      name === 'delta' ? 'integer' : 'uuid',
+      movements.map((movement) => movement[name]),
+    );
+  const write = sql`
+    with moved as (
+      update products set stock = stock + change.delta
+      from unnest(${column('id')}, ${column('product_id')}, ${column('delta')}) as change (id, product_id, delta)
+      where seller_id = ${tx.seller.id} and products.id = change.product_id
+      returning seller_id, change.*, stock
+    )
+    insert into stock_movements (seller_id, id, product_id, delta, stock_after, reason, order_id, note, actor, at)
+    select *, ${shared.reason}, ${shared.order_id}, ${shared.note}, ${shared.actor}, ${shared.at} from moved`;
+  tx.defer(write.compile(tx.db));
   notify(tx, alerts);
   tx.changed('stock');
-  return rows;
-}
-
-/** The only way that stock changes: one movement for each product, all or nothing. It refuses before it writes. */
-export async function moveStock(
-  tx: SellerTransaction,
-  changes: StockChange[],
-  cause: MovementCause,
-): Promise<void> {
-  await writeMovements(tx, changes, cause, sql``);
-}
-
-/** `moveStock` for one product, giving the movement that it wrote. */
-export async function moveProductStock(
-  tx: SellerTransaction,
-  change: StockChange,
-  cause: MovementCause,
-): Promise<MovementRow> {
-  const [movement] = await writeMovements<MovementRow>(tx, [change], cause, sql`returning *`);
-  if (!movement) throw notFound('product');
-  return movement;
+  return movements;
 }

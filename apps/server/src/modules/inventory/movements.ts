@@ -4,11 +4,11 @@ import { sql } from 'kysely';
 import { readCursor, toPage } from '../../platform/database/paging';
 import type { SellerScope } from '../../platform/seller-scope';
 import { readProduct } from '../products';
-import type { MovementRow } from './tables';
+import type { Movement, MovementRow } from './tables';
 
 const seqCursor = wholeNumber(0, Number.MAX_SAFE_INTEGER);
 
-export function presentMovement(row: MovementRow & { order_number?: string | null }): StockMovement {
+export function presentMovement(row: Movement & { order_number?: string | null }): StockMovement {
   return {
     id: row.id,
     productId: row.product_id,

@@ -22,3 +22,4 @@ export interface StockMovementsTable {
   at: Generated<Instant>;
 }
 export type MovementRow = Selectable<StockMovementsTable>;
+export type Movement = Omit<MovementRow, 'seller_id' | 'seq'>;

@@ -5,7 +5,7 @@ import type {
   SellerNotification,
 } from '@seller-console/domain/notifications';
 import { sql } from 'kysely';
-import { readCursor, toPage } from '../../platform/database/paging';
+import { pageOfRows, readCursor } from '../../platform/database/paging';
 import type { SellerScope } from '../../platform/seller-scope';
 import type { SellerTransaction } from '../../platform/seller-transaction';
 import { NOTIFICATION } from './tables';
@@ -26,12 +26,7 @@ export async function listNotifications(
     .orderBy('id', 'desc')
     .limit(limit + 1)
     .execute();
-  return toPage(
-    rows,
-    limit,
-    (row) => row.id,
-    (row) => row,
-  );
+  return pageOfRows(rows, limit, (row) => row.id);
 }
 
 /** Stops at 1,000. */

@@ -19,7 +19,7 @@ export function notify(tx: SellerTransaction, alerts: Alert[]): void {
     select ${tx.seller.id}, id, kind, title, body, "recordId", at
     from json_to_recordset(${JSON.stringify(notifications)})
       as alert (id uuid, kind text, title text, body text, "recordId" uuid, at timestamptz)`;
-  tx.withCommit(insert.compile(tx.db));
+  tx.defer(insert.compile(tx.db));
   for (const notification of notifications) tx.emit('notification:new', notification);
   tx.changed('notifications');
 }

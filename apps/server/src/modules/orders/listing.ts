@@ -17,7 +17,7 @@ import { sql, type RawBuilder } from 'kysely';
 import type pg from 'pg';
 import * as z from 'zod';
 import { containing } from '../../platform/database/connection';
-import { readCursor, toPage } from '../../platform/database/paging';
+import { limitTo, readCursor, toPage } from '../../platform/database/paging';
 import { inSnapshot } from '../../platform/database/transaction';
 import type { SellerScope } from '../../platform/seller-scope';
 import { readTotals } from '../../platform/totals';
@@ -69,7 +69,7 @@ async function readHeads(
   const { status, country, q } = filter;
   const all = (conditions: RawBuilder<unknown>[]) => sql.join(conditions, sql` and `);
   const direction = isWork(filter) ? sql`asc` : sql`desc`;
-  const firstRows = sql`order by placed_at ${direction}, id ${direction} limit ${limit}`;
+  const firstRows = sql`order by placed_at ${direction}, id ${direction} ${limitTo(limit)}`;
   const kind = [
     // A literal, so that each status gets a plan that suits its share of the orders.
     ...(status ? [sql`status = ${sql.lit(status)}`] : []),

@@ -149,7 +149,7 @@ export async function placeOrder(tx: SellerTransaction, order: NewOrder): Promis
   if (!row) return placeOrder(tx, order);
 
   const body = `#${row.number} from ${row.buyer_company}`;
-  tx.withCommit(
+  tx.defer(
     sql`
       insert into order_lines (seller_id, order_id, placed_at,
         id, position, product_id, category_id, name, sku, image_id, qty, unit_price, line_total)

@@ -20,7 +20,7 @@ export function saveOrder(
     .set({ ...changes, timeline: JSON.stringify(timeline) })
     .where('seller_id', '=', tx.seller.id)
     .where('id', '=', order.id);
-  tx.withCommit(update.compile());
+  tx.defer(update.compile());
   if (changes.status) {
     tx.count(`orders.${order.status}`, -1);
     tx.count(`orders.${changes.status}`, 1);

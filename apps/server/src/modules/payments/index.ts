@@ -1,3 +1,3 @@
 export { balanceFigures, nextPayout } from './balance';
-export { recordDelivery, recordRefund } from './ledger';
+export { lockForRefund, recordDelivery, recordRefund } from './ledger';
 export { payoutCarrying } from './reading';

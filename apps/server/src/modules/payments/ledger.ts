@@ -21,31 +21,35 @@ export function recordDelivery(
       returning seller_id, id, order_id, amount, fee
     )
     insert into open_entries select * from entry`;
-  tx.withCommit(insert.compile(tx.db));
+  tx.defer(insert.compile(tx.db));
   tx.count('delivered_sales', order.subtotal);
   tx.count('delivered_fees', order.fee);
   tx.changed('payments');
 }
 
-/** Takes a succeeded refund off its order and the seller's balance. The caller has locked the order. */
+/** Gives the scheduled payouts, which a refund may lower. The caller has locked the order. */
+export async function lockForRefund(tx: SellerTransaction): Promise<PayoutRow[]> {
+  const [, scheduled] = await Promise.all([lockLedger(tx, 'shared'), lockScheduled(tx)]);
+  return scheduled;
+}
+
+/** Takes a succeeded refund off its order and the seller's balance. `scheduled` comes from `lockForRefund`. */
 export async function recordRefund(
   tx: SellerTransaction,
   refund: { id: string; orderId: string; amount: Minor },
+  scheduled: PayoutRow[],
 ): Promise<void> {
-  const [, , scheduled] = await Promise.all([
-    lockLedger(tx, 'shared'),
-    sql`
-      with refunded as (
-        update orders set refunded = refunded + ${refund.amount}
-        where seller_id = ${tx.seller.id} and id = ${refund.orderId}
-      ), entry as (
-        insert into ledger_entries (seller_id, kind, amount, order_id, refund_id)
-        values (${tx.seller.id}, 'refund', ${-refund.amount}, ${refund.orderId}, ${refund.id})
-        returning seller_id, id, order_id, amount, fee
-      )
-      insert into open_entries select * from entry`.execute(tx.db),
-    lockScheduled(tx),
-  ]);
+  const write = sql`
+    with refunded as (
+      update orders set refunded = refunded + ${refund.amount}
+      where seller_id = ${tx.seller.id} and id = ${refund.orderId}
+    ), entry as (
+      insert into ledger_entries (seller_id, kind, amount, order_id, refund_id)
+      values (${tx.seller.id}, 'refund', ${-refund.amount}, ${refund.orderId}, ${refund.id})
+      returning seller_id, id, order_id, amount, fee
+    )
+    insert into open_entries select * from entry`;
+  tx.defer(write.compile(tx.db));
   await chargeDebts(tx, scheduled);
   tx.count('refunds', refund.amount);
   tx.changed('payments', 'orders');

@@ -4,7 +4,7 @@ import type { CatalogueItem, CatalogueQuery } from '@seller-console/domain/produ
 import { sql, type RawBuilder } from 'kysely';
 import * as z from 'zod';
 import type { Db } from '../../platform/database/connection';
-import { readCursor, toPage } from '../../platform/database/paging';
+import { pageOfRows, readCursor } from '../../platform/database/paging';
 import { sellerById } from '../../platform/seller-scope';
 import { ON_SHELF } from '../featuring';
 import { activeOffers, presentOffer } from '../offers';
@@ -63,7 +63,7 @@ export async function listCatalogue(db: Db, query: CatalogueQuery): Promise<Page
     readPart(db, query, false, pastShelf ? after : null),
   ]);
   const keyOf = (row: ProductRow): Key => [row.seller_id, row.featured_position ?? row.name_key, row.id];
-  const { items: rows, nextCursor } = toPage(parts.flat(), query.limit, keyOf, (row) => row);
+  const { items: rows, nextCursor } = pageOfRows(parts.flat(), query.limit, keyOf);
 
   const priced = await Promise.all(
     [...new Set(rows.map((row) => row.seller_id))].map((sellerId) =>

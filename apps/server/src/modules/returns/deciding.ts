@@ -49,7 +49,7 @@ function transition(
     .set({ ...fields, status, timeline: JSON.stringify(timeline) })
     .where('seller_id', '=', tx.seller.id)
     .where('id', '=', row.id);
-  tx.withCommit(update.compile());
+  tx.defer(update.compile());
   tx.count(`returns.${row.status}`, -1);
   tx.count(`returns.${status}`, 1);
   tx.changed('returns');

@@ -9,7 +9,7 @@ import type {
 import { sql, type RawBuilder } from 'kysely';
 import * as z from 'zod';
 import { containing } from '../../platform/database/connection';
-import { readCursor, toPage } from '../../platform/database/paging';
+import { pageOfRows, readCursor } from '../../platform/database/paging';
 import type { SellerScope } from '../../platform/seller-scope';
 import { readTotals } from '../../platform/totals';
 import { presentRefund, presentReturn } from './presenting';
@@ -37,12 +37,7 @@ async function pageOfReturns(
     ) as image_id
     from returns where ${sql.join(conditions, sql` and `)}
     order by created_at ${direction}, number ${direction} limit ${limit + 1}`.execute(db);
-  return toPage(
-    rows,
-    limit,
-    (row) => [row.created_at, row.number],
-    (row) => row,
-  );
+  return pageOfRows(rows, limit, (row) => [row.created_at, row.number]);
 }
 
 /** Each word must be found in the return's or the order's number, the buyer, the product's name or its SKU. */

@@ -1,10 +1,13 @@
 import { conflict, formatAmount } from '@seller-console/domain';
-import { Agent, request } from 'undici';
+import { Agent } from 'undici';
 import * as z from 'zod';
+import { exchange } from '../../platform/http/exchange';
 import type { Services } from '../../platform/services';
 import type { RefundRow } from './tables';
 
 const dispatcher = new Agent({ maxResponseSize: 1 << 20 });
+/** It drops a byte order mark, which `JSON.parse` would refuse. */
+const utf8 = new TextDecoder();
 
 /** A clear answer must never be lost because the database would refuse a character of it. */
 const storable = z.string().transform((value) => value.slice(0, 500).replace(/[\0\p{Surrogate}]/gu, ''));
@@ -32,30 +35,27 @@ export async function askToPay(
   timeoutMs: number,
 ): Promise<PaymentOutcome | null> {
   const amount = formatAmount(refund.amount, currency);
-  const deadline = new AbortController();
-  const timer = setTimeout(() => deadline.abort(), timeoutMs);
   try {
-    const { statusCode, body } = await request(
+    const { origin, pathname, search } = new URL(
       `${settings.PAYMENT_SERVICE_URL?.replace(/\/$/, '')}/refunds`,
-      {
-        dispatcher,
-        method: 'POST',
-        headers: {
-          authorization: `Bearer ${settings.PAYMENT_SERVICE_KEY}`,
-          'content-type': 'application/json',
-          'idempotency-key': refund.id,
-        },
-        body: JSON.stringify({ paymentRef: refund.payment_ref, amount, currency }),
-        signal: deadline.signal,
-      },
     );
-    const outcome = outcomeSchema.parse(await body.json());
-    if (outcome.status === 'failed' || statusCode < 300) return outcome;
-    throw new Error(`A success came with the HTTP status ${statusCode}`);
+    const request = {
+      origin,
+      path: pathname + search,
+      method: 'POST' as const,
+      headers: {
+        authorization: `Bearer ${settings.PAYMENT_SERVICE_KEY}`,
+        'content-type': 'application/json',
+        'idempotency-key': refund.id,
+      },
+      body: JSON.stringify({ paymentRef: refund.payment_ref, amount, currency }),
+    };
+    const { status, body } = await exchange(dispatcher, request, timeoutMs);
+    const outcome = outcomeSchema.parse(JSON.parse(utf8.decode(body)));
+    if (outcome.status === 'failed' || status < 300) return outcome;
+    throw new Error(`A success came with the HTTP status ${status}`);
   } catch (err) {
     log.warn({ err, refundId: refund.id }, 'the payment service gave no clear answer');
     return null;
-  } finally {
-    clearTimeout(timer);
   }
 }

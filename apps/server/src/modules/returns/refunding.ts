@@ -39,17 +39,32 @@ async function openRefund(tx: SellerTransaction, request: NewRefund): Promise<Re
   }
   requirePaymentService(tx.services);
 
-  const { rows } = await sql<RefundRow>`
+  const refund: RefundRow = {
+    seller_id: sellerId,
+    id: newId(),
+    return_id: row.id,
+    order_id: row.order_id,
+    payment_ref: row.payment_ref,
+    amount,
+    status: 'pending',
+    provider_ref: null,
+    error: null,
+    note: request.note || null,
+    actor: tx.actor,
+    created_at: new Date().toISOString(),
+    settled_at: null,
+  };
+  const write = sql`
     with claim as (
       update returns set claimed = claimed + ${amount} where seller_id = ${sellerId} and id = ${row.id}
     )
     insert into refunds (seller_id, id, return_id, order_id, payment_ref, amount, note, actor, created_at, retry_at)
-    values (${sellerId}, ${newId()}, ${row.id}, ${row.order_id}, ${row.payment_ref}, ${amount},
-      ${request.note || null}, ${tx.actor}, ${new Date().toISOString()},
-      clock_timestamp() + ${FIRST_ANSWER_MS} * interval '1 millisecond')
-    returning *`.execute(tx.db);
+    values (${sellerId}, ${refund.id}, ${row.id}, ${row.order_id}, ${row.payment_ref}, ${amount},
+      ${refund.note}, ${tx.actor}, ${refund.created_at},
+      clock_timestamp() + ${FIRST_ANSWER_MS} * interval '1 millisecond')`;
+  tx.defer(write.compile(tx.db));
   tx.changed('returns');
-  return rows[0] as RefundRow;
+  return refund;
 }
 
 /** The refund is durable before any money moves, so whatever happens next, a job can finish it. */

@@ -6,7 +6,7 @@ import { SYSTEM_ACTOR, transactForSeller, type SellerTransaction } from '../../p
 import type { Services } from '../../platform/services';
 import { notify } from '../notifications';
 import { lockOrder } from '../orders';
-import { recordRefund } from '../payments';
+import { lockForRefund, recordRefund } from '../payments';
 import { askToPay, type PaymentOutcome } from './payment-service';
 import { readRefund } from './reading';
 import type { RefundRow, ReturnRow } from './tables';
@@ -50,12 +50,15 @@ async function settle(
   outcome: PaymentOutcome,
   watched: boolean,
 ): Promise<RefundRow> {
-  const settled = await storeOutcome(tx, refund, outcome);
+  const [settled, scheduled] = await Promise.all([
+    storeOutcome(tx, refund, outcome),
+    outcome.status === 'succeeded' ? lockForRefund(tx) : [],
+  ]);
   if (!settled) return readRefund(tx, refund.id);
   const { currency } = tx.seller;
   const amount = formatAmount(refund.amount, currency);
   if (outcome.status === 'succeeded') {
-    await recordRefund(tx, { id: refund.id, orderId: refund.order_id, amount: refund.amount });
+    await recordRefund(tx, { id: refund.id, orderId: refund.order_id, amount: refund.amount }, scheduled);
     if (settled.return_was !== 'refunded') {
       tx.count(`returns.${settled.return_was}`, -1);
       tx.count('returns.refunded', 1);

@@ -67,4 +67,4 @@ export interface RefundsTable {
   created_at: Instant;
   settled_at: Instant | null;
 }
-export type RefundRow = Selectable<RefundsTable>;
+export type RefundRow = Omit<Selectable<RefundsTable>, 'retries' | 'retry_at'>;

@@ -28,7 +28,7 @@ export function recordSales(tx: SellerTransaction, order: SoldOrder, sign: 1 | -
     insert into sales_changes
     select ${tx.seller.id}, day, kind, key, sign * sales, sign * orders, sign * lat_sum, sign * lng_sum
     from (${figures}) as figures, (select ${sign}::int as sign) as direction`;
-  tx.withCommit(insert.compile(tx.db));
+  tx.defer(insert.compile(tx.db));
 }
 
 /** Rebuilds the summaries in the time zone that `tx.seller` now has. The caller has locked the seller. */

@@ -1,14 +1,12 @@
 import type { Instant } from '@seller-console/domain';
 import { Kysely, PostgresDialect, sql, type PostgresPoolClient, type RawBuilder } from 'kysely';
 import pg from 'pg';
+import type { Outcome, Statement } from './round-trip';
 
 /** Each area adds its tables in its own `tables.ts`. */
 // eslint-disable-next-line @typescript-eslint/no-empty-object-type
 export interface Tables {}
 export type Db = Kysely<Tables>;
-
-const MAX_PREPARED_STATEMENTS = 1000;
-const statementNames = new Map<string, string>();
 
 function toSafeInteger(text: string): number {
   const value = Number(text);
@@ -16,17 +14,12 @@ function toSafeInteger(text: string): number {
   return value;
 }
 
-/** Also for times inside JSON that PostgreSQL built, which carry an offset in place of "Z". */
-export function toInstant(text: string): Instant {
-  return new Date(text).toISOString();
-}
-
 const UTC_TIME = /^(\d{4}-\d\d-\d\d) (\d\d:\d\d:\d\d)(?:\.(\d{1,3}))?\+00$/;
 
 /** A list holds hundreds of times, and rearranging the usual form costs a fraction of parsing it. */
 function readTime(text: string): Instant {
   const parts = UTC_TIME.exec(text);
-  return parts ? `${parts[1]}T${parts[2]}.${(parts[3] ?? '').padEnd(3, '0')}Z` : toInstant(text);
+  return parts ? `${parts[1]}T${parts[2]}.${(parts[3] ?? '').padEnd(3, '0')}Z` : new Date(text).toISOString();
 }
 
 // Rows carry times and dates as the API does, and no float: `numeric` is only ever a sum of integers.
@@ -41,7 +34,8 @@ export function openPool(url: string, config: pg.PoolConfig, onError: (error: Er
     connectionString: url,
     connectionTimeoutMillis: 10_000,
     idleTimeoutMillis: 300_000,
-    options: '-c TimeZone=UTC -c DateStyle=ISO -c jit=off',
+    // Compiling a plan, or starting workers for it, takes longer than these queries do.
+    options: '-c TimeZone=UTC -c DateStyle=ISO -c jit=off -c max_parallel_workers_per_gather=0',
     types,
     ...config,
   });
@@ -51,18 +45,9 @@ export function openPool(url: string, config: pg.PoolConfig, onError: (error: Er
   return pool;
 }
 
-/** Names the statement, so that each connection parses and plans it once. */
-export function prepared(text: string, values: readonly unknown[]): pg.QueryConfig {
-  if (!statementNames.has(text) && statementNames.size < MAX_PREPARED_STATEMENTS) {
-    statementNames.set(text, `s${statementNames.size}`);
-  }
-  return { name: statementNames.get(text), text, values: values as unknown[] };
-}
-
-/** Queries started together on one client go out together, without waiting for each other's answers. */
-export function queryBuilder(run: (query: pg.QueryConfig) => Promise<pg.QueryResult>): Db {
+export function queryBuilder(run: (statement: Statement) => Promise<Outcome>): Db {
   const client = {
-    query: (text: string, values: readonly unknown[]) => run(prepared(text, values)),
+    query: (text: string, parameters: readonly unknown[]) => run({ sql: text, parameters }),
     release: () => undefined,
   } as unknown as PostgresPoolClient;
   const pool = { connect: () => Promise.resolve(client), end: () => Promise.resolve() };

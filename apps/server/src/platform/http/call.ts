@@ -56,7 +56,7 @@ export class Call<E extends Endpoint = Endpoint> {
   transact<Answer>(work: (transaction: Transaction) => Promise<Answer>): Promise<Answer> {
     const keyed = this.keyedRequest();
     return transact(this.services.pool, (transaction) =>
-      keyed ? once(transaction.db, keyed, () => work(transaction)) : work(transaction),
+      keyed ? once(transaction, keyed, () => work(transaction)) : work(transaction),
     );
   }
 

@@ -1,7 +1,7 @@
 import { createHmac } from 'node:crypto';
 import { conflict, invalidField } from '@seller-console/domain';
 import { sql } from 'kysely';
-import type { Db } from '../database/connection';
+import type { Transaction } from '../database/transaction';
 import type { Job } from '../jobs';
 
 export interface KeyedRequest {
@@ -25,7 +25,7 @@ export function fingerprintOf(secret: string, request: unknown, files: Buffer[])
 
 /** The key is stored with the answer in the work's own transaction, so both exist or neither does. */
 export async function once<Answer>(
-  db: Db,
+  { db, defer }: Transaction,
   request: KeyedRequest,
   work: () => Promise<Answer>,
 ): Promise<Answer> {
@@ -41,9 +41,9 @@ export async function once<Answer>(
     throw conflict('idempotency_key_reused', 'This Idempotency-Key was already used for another request.');
   }
   const answer = await work();
-  await sql`
-    update idempotency_keys set answer = ${JSON.stringify(answer)}
-    where caller = ${caller} and key = ${key}`.execute(db);
+  const keepAnswer = sql`
+    update idempotency_keys set answer = ${JSON.stringify(answer)} where caller = ${caller} and key = ${key}`;
+  defer(keepAnswer.compile(db));
   return answer;
 }
 
