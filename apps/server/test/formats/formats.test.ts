@@ -2,6 +2,7 @@ import path from 'node:path';
 import { authApi } from '@seller-console/domain/accounts';
 import { threadApi } from '@seller-console/domain/inbox';
 import { mediaApi } from '@seller-console/domain/media';
+import { orderApi, orderBatchApi } from '@seller-console/domain/orders';
 import { paymentApi } from '@seller-console/domain/payments';
 import { productApi } from '@seller-console/domain/products';
 import { returnApi } from '@seller-console/domain/returns';
@@ -25,12 +26,14 @@ test.each(Object.keys(MIGRATIONS))('data stored in format %s opens whole', async
   const api = apiClient(server.url, (await server.anonymous(authApi.login, { body: OWNER })).accessToken);
   const figures = { lifetimeSales: '110.00', fees: '9.00', refunds: '1.00', balance: '80.00' };
   expect(await api(paymentApi.summary, {})).toMatchObject({ ...figures, nextPayout: { amount: '80.00' } });
-  const { items: products } = await api(productApi.list, {});
+  const { items: products } = await api(productApi.list, { query: { q: 'goods' } });
   expect(products).toMatchObject([{ name: 'Stored Goods', stock: 91, featured: true }]);
   expect((await api(returnApi.list, {})).items).toMatchObject([{ status: 'refunded', qty: 2 }]);
   expect((await api(threadApi.list, {})).items).toMatchObject([
     { buyerCompany: 'Stored Goods', unreadCount: 1 },
   ]);
+  const { items: waiting } = await api(orderApi.list, { query: { status: 'placed' } });
+  expect((await api(orderBatchApi.inStock, {})).orders).toMatchObject([{ id: waiting[0]!.id }]);
   const image = await api(mediaApi.get, { params: { id: products[0]!.imageIds[0]! } });
   expect(await sharp(image as Buffer).metadata()).toMatchObject({ width: 8, height: 8 });
 });

@@ -3,10 +3,19 @@ import type { Message, MessageQuery, Thread, ThreadFilter, ThreadQuery } from '@
 import { sql, type RawBuilder } from 'kysely';
 import * as z from 'zod';
 import { containing } from '../../platform/database/connection';
-import { pageOfRows, readCursor, toPage } from '../../platform/database/paging';
+import { limitTo, pageOfRows, readCursor, toPage } from '../../platform/database/paging';
+import {
+  allOf,
+  firstRows,
+  firstRowsByReading,
+  isQuickToRead,
+  mayContain,
+  orderOf,
+  type List,
+} from '../../platform/database/searching';
 import type { SellerScope } from '../../platform/seller-scope';
 import { presentThread, previewOf } from './presenting';
-import { MESSAGE } from './tables';
+import { MESSAGE, type ThreadRow } from './tables';
 import { readThread } from './threads';
 
 /** Written out, so that a prepared statement still matches the partial indexes. */
@@ -17,41 +26,61 @@ export const IN_FILTER: Record<ThreadFilter, RawBuilder<boolean>> = {
   enquiries: sql`kind = 'enquiry'`,
 };
 
+type ListedRow = ThreadRow & { match?: string | null };
+
 const threadKey = z.tuple([instant.transform((at) => new Date(at).toISOString()), id]);
 const messageKey = wholeNumber(0);
 
+/** The list's first threads that have `phrase` in their heading or a message, with the latest such message. */
+async function selectContaining(
+  scope: SellerScope,
+  list: List,
+  phrase: string,
+): Promise<RawBuilder<ListedRow>> {
+  const hasPhrase = sql`search_key like ${containing(phrase)}`;
+  const latestMatch = sql`(
+    select body from messages where seller_id = threads.seller_id and thread_id = threads.id and ${hasPhrase}
+    order by seq desc limit 1)`;
+  const matches = sql`(${hasPhrase} or ${latestMatch} is not null)`;
+  if (await isQuickToRead(scope, list, matches)) {
+    return sql`select *, ${latestMatch} as match ${firstRowsByReading(list, matches)}`;
+  }
+  const found = sql`${mayContain(scope, sql`search_key`, phrase.match(/ ?[^ ]+/g) ?? [])} and ${hasPhrase}`;
+  return sql`
+    select *, ${latestMatch} as match from (
+      select thread.* from (
+        select seller_id, id from threads where ${found}
+        union select seller_id, thread_id from messages where ${found}
+      ) as found, lateral (
+        select * from threads where seller_id = found.seller_id and id = found.id and ${allOf(list.where)} limit 1
+      ) as thread
+      ${orderOf(list)} ${limitTo(list.limit)}
+    ) as threads ${orderOf(list)}`;
+}
+
 export async function listThreads(
-  { db, seller }: SellerScope,
+  scope: SellerScope,
   { filter, q, orderId, cursor, limit }: ThreadQuery,
 ): Promise<Page<Thread>> {
   const last = readCursor(cursor, threadKey);
-  const searchKey = foldCase(q ?? '');
-  const pattern = containing(searchKey);
-  const matching = sql`from messages where messages.seller_id = ${seller.id} and messages.search_key like ${pattern}`;
-  const match = q
-    ? sql<string | null>`(select body ${matching} and thread_id = threads.id order by seq desc limit 1)`
-    : sql<null>`null`;
-
-  let query = db
-    .selectFrom('threads')
-    .selectAll()
-    .select(match.as('match'))
-    .where('seller_id', '=', seller.id)
-    .where(IN_FILTER[filter]);
-  if (orderId) query = query.where('order_id', '=', orderId);
-  if (q)
-    query = query.where(sql<boolean>`(search_key like ${pattern} or id in (select thread_id ${matching}))`);
-  if (last) query = query.where(sql<boolean>`(last_at, id) < (${last[0]}, ${last[1]})`);
-  const rows = await query
-    .orderBy('last_at', 'desc')
-    .orderBy('id', 'desc')
-    .limit(limit + 1)
-    .execute();
+  const list: List = {
+    table: 'threads',
+    where: [sql`seller_id = ${scope.seller.id}`, IN_FILTER[filter]],
+    sortedBy: ['last_at', 'id'],
+    direction: 'desc',
+    limit: limit + 1,
+  };
+  if (orderId) list.where.push(sql`order_id = ${orderId}`);
+  if (last) list.where.push(sql`(last_at, id) < (${last[0]}, ${last[1]})`);
+  const phrase = foldCase(q ?? '');
+  const query = phrase
+    ? await selectContaining(scope, list, phrase)
+    : sql<ListedRow>`select * ${firstRows(list)}`;
   return toPage(
-    rows,
+    (await query.execute(scope.db)).rows,
     limit,
     (row) => [row.last_at, row.id],
-    (row) => presentThread(row.match ? { ...row, preview: previewOf(row.match, searchKey) } : row),
+    (row) => presentThread(row.match ? { ...row, preview: previewOf(row.match, phrase) } : row),
   );
 }
 

@@ -7,10 +7,11 @@ import { amendOrder } from './amending';
 import { auditOrders } from './audit';
 import { acceptMany, ordersInStock, pickListOf, shipMany } from './batches';
 import { EXPORT_HEADINGS, exportRows } from './exporting';
-import { countOrders, listOrders, orderBatches, plannedFor } from './listing';
+import { countOrders, listOrders, orderBatches } from './listing';
 import { placeOrder } from './placing';
 import { presentOrderDetail } from './presenting';
 import { readLockedOrder, readOrderStanding } from './reading';
+import { plannedFor } from './selecting';
 import type { OrderWithLines } from './tables';
 import { acceptOrder, cancelOrder, correctTracking, deliverOrder, shipOrder } from './transitions';
 
@@ -18,7 +19,7 @@ async function detail(
   scope: SellerScope,
   order: OrderWithLines | Promise<OrderWithLines>,
 ): Promise<OrderDetail> {
-  return presentOrderDetail(await order, scope.seller.currency);
+  return presentOrderDetail(await order, scope.seller);
 }
 
 export const ordersArea: Area = {

@@ -1,5 +1,6 @@
 import { sql } from 'kysely';
 import type { Db } from '../../platform/database/connection';
+import { auditSearchEntries } from '../../platform/search-entries';
 
 export async function auditOrders(db: Db): Promise<string[]> {
   const { rows } = await sql<{ difference: string }>`
@@ -18,6 +19,16 @@ export async function auditOrders(db: Db): Promise<string[]> {
     where line.cancelled <> (status = 'cancelled') or line.placed_at <> orders.placed_at
 
     union all
+    select distinct format('What order #%s needs from stock does not match its lines.', number) from (
+      select id, number, need.*, 1 as side from orders, unnest(needed_products, needed_units) as need (product_id, units)
+      union all
+      select orders.id, number, product_id, qty, -1
+      from orders join order_lines as line on line.seller_id = orders.seller_id and line.order_id = orders.id
+      where status = 'placed'
+    ) as both_sides
+    group by id, number, product_id having sum(side * units) <> 0
+
+    union all
     select format('Seller %s keeps the total %s at %s, but the orders give %s.',
       seller_id, name, coalesce(kept.value, 0), coalesce(counted.value, 0))
     from (
@@ -30,5 +41,5 @@ export async function auditOrders(db: Db): Promise<string[]> {
       select seller_id, 'sales', sum(subtotal) from orders where status <> 'cancelled' group by seller_id
     ) as counted using (seller_id, name)
     where coalesce(kept.value, 0) <> coalesce(counted.value, 0)`.execute(db);
-  return rows.map((row) => row.difference);
+  return [...rows.map((row) => row.difference), ...(await auditSearchEntries(db, 'orders'))];
 }

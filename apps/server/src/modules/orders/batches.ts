@@ -106,7 +106,10 @@ export async function ordersInStock(
   const covered: SeenOrder[] = [];
   const left = new Map<string, number>();
   for await (const orders of oldestFirst) {
-    const demand = await demandOf(scope, orders);
+    const demand = await demandOf(
+      scope,
+      orders.map((order) => order.id),
+    );
     for (const { id, revision } of orders) {
       const after = (demand.get(id) ?? []).map(
         ({ productId, needed, available }) =>

@@ -1,44 +1,36 @@
 import type { Shortage } from '@seller-console/domain/inventory';
 import { sql } from 'kysely';
-import { arrayOf } from '../../platform/database/connection';
 import type { SellerScope } from '../../platform/seller-scope';
-import type { OrderRow } from './tables';
 
 /** One order's total of one product, beside that product's stock. */
 export type Demand = Shortage;
-type Orders = Pick<OrderRow, 'id' | 'status'>[];
 
-async function readDemand(
+/** The rows of `Demand` for a row of `orders`. `limit 1` has each product looked up, not the catalogue read. */
+const DEMAND = sql`
+  select "productId", name, sku, needed, stock as available, name_key
+  from unnest(orders.needed_products, orders.needed_units) as need ("productId", needed), lateral (
+    select name, sku, stock, name_key from products where seller_id = orders.seller_id and id = "productId" limit 1
+  ) as product`;
+
+/** How many products a row of `orders` lacks, taken on its own. */
+export const SHORT_PRODUCTS = sql`(
+  select count(*) from unnest(orders.needed_products, orders.needed_units) as need (product_id, needed)
+  where needed > (select stock from products where seller_id = orders.seller_id and id = product_id))`;
+
+/** What a row of `orders` lacks, taken on its own, as a JSON list of `Shortage`. */
+export const SHORTAGES = sql`to_json(array(
+  select short from (
+    select "productId", name, sku, needed, available from (${DEMAND}) as demand
+    where needed > available order by name_key
+  ) as short))`;
+
+/** What each of these orders needs, if it is still placed, by order id. */
+export async function demandOf(
   { db, seller }: SellerScope,
-  orders: Orders,
-  only: 'short' | 'all',
+  orderIds: string[],
 ): Promise<Map<string, Demand[]>> {
-  const byOrder = new Map<string, Demand[]>();
-  const placedIds = orders.filter((order) => order.status === 'placed').map((order) => order.id);
-  if (placedIds.length === 0) return byOrder;
-  const { rows } = await sql<Demand & { orderId: string }>`
-    select wanted.id as "orderId", products.id as "productId", name, sku, needed, stock as available
-    from unnest(${arrayOf('uuid', placedIds)}) as wanted (id)
-    cross join lateral (
-      select product_id, sum(qty) as needed from order_lines
-      where seller_id = ${seller.id} and order_id = wanted.id group by product_id
-    ) as goods
-    join products on products.seller_id = ${seller.id} and products.id = goods.product_id
-    ${only === 'short' ? sql`where needed > stock order by name_key` : sql``}`.execute(db);
-  for (const { orderId, ...demand } of rows) {
-    const ofOrder = byOrder.get(orderId) ?? [];
-    ofOrder.push(demand);
-    byOrder.set(orderId, ofOrder);
-  }
-  return byOrder;
-}
-
-/** What each placed order needs, by order id. */
-export function demandOf(scope: SellerScope, orders: Orders): Promise<Map<string, Demand[]>> {
-  return readDemand(scope, orders, 'all');
-}
-
-/** What each placed order lacks, taken on its own, by order id. */
-export function shortagesOf(scope: SellerScope, orders: Orders): Promise<Map<string, Shortage[]>> {
-  return readDemand(scope, orders, 'short');
+  const { rows } = await sql<{ id: string; demand: Demand[] }>`
+    select id, to_json(array(select demand from (${DEMAND}) as demand)) as demand
+    from orders where seller_id = ${seller.id} and id = any(${orderIds}::uuid[])`.execute(db);
+  return new Map(rows.map((row) => [row.id, row.demand]));
 }

@@ -1,5 +1,5 @@
 import { foldCase, invalidField, sum, withinAmountLimit } from '@seller-console/domain';
-import type { LineRow, OrderRow } from './tables';
+import type { LineRow, Needs, OrderRow } from './tables';
 
 type LineSummary = Pick<
   OrderRow,
@@ -17,6 +17,12 @@ export function summaryOf(lines: LineRow[], currency: string): LineSummary {
     first_item_name: first.name,
     first_item_image_id: first.image_id,
   };
+}
+
+export function needsOf(lines: LineRow[]): Needs {
+  const units = new Map<string, number>();
+  for (const { product_id, qty } of lines) units.set(product_id, (units.get(product_id) ?? 0) + qty);
+  return { needed_products: [...units.keys()], needed_units: [...units.values()] };
 }
 
 /** Drops spaces, because a tracking number is printed in groups and scanned without them. */

@@ -38,7 +38,7 @@ export async function* exportRows(
   const localTime = (at: Instant | null) => at && inZone(at, seller.timeZone).format('YYYY-MM-DD HH:mm');
   for await (const rows of batches) {
     yield rows
-      .map((row) => presentOrder(row, seller.currency))
+      .map((row) => presentOrder(row, seller))
       .map((order) => cells.map((cell) => cell(order, localTime)));
   }
 }

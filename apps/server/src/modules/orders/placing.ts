@@ -12,14 +12,15 @@ import type { NewOrder, OrderTimelineEntry } from '@seller-console/domain/orders
 import { sql } from 'kysely';
 import { arrayOf } from '../../platform/database/connection';
 import { newId } from '../../platform/ids';
+import { indexForSearch } from '../../platform/search-entries';
 import { pinSeller, type SellerTransaction } from '../../platform/seller-transaction';
 import { notify } from '../notifications';
 import { offerPrices } from '../offers';
 import type { ProductRow } from '../products';
 import { recordSales } from '../statistics';
-import { searchKeyOf, summaryOf } from './derived';
+import { needsOf, searchKeyOf, summaryOf } from './derived';
 import { readOrder } from './reading';
-import type { LineRow, OrderRow, OrderWithLines } from './tables';
+import { ORDER_ROW, type LineRow, type OrderRow, type OrderWithLines } from './tables';
 
 type Orderable = Pick<ProductRow, 'id' | 'name' | 'sku' | 'category_id' | 'unit_price' | 'moq' | 'status'> & {
   image_id: string | null;
@@ -124,7 +125,7 @@ export async function placeOrder(tx: SellerTransaction, order: NewOrder): Promis
   const summary = summaryOf(lines, currency);
   const placed: OrderTimelineEntry = { event: 'placed', actor: order.buyerCompany, note: null, at: placedAt };
 
-  const row = await tx.db
+  const insert = tx.db
     .insertInto('orders')
     .values({
       seller_id: sellerId,
@@ -136,6 +137,7 @@ export async function placeOrder(tx: SellerTransaction, order: NewOrder): Promis
       buyer_lng: order.buyerLng ?? null,
       address: order.address || null,
       ...summary,
+      ...needsOf(lines),
       ...feeOn(tx, summary.subtotal, order.feeAmount),
       search_key: searchKeyOf({ ref: order.ref, buyer_company: order.buyerCompany, tracking_no: null }),
       payment_ref: order.paymentRef,
@@ -143,8 +145,8 @@ export async function placeOrder(tx: SellerTransaction, order: NewOrder): Promis
       timeline: JSON.stringify([placed]),
     })
     .onConflict((clash) => clash.columns(['seller_id', 'ref']).doNothing())
-    .returningAll()
-    .executeTakeFirst();
+    .modifyEnd(sql`returning ${ORDER_ROW}`);
+  const [row] = (await tx.db.executeQuery<OrderRow>(insert.compile())).rows;
   // A twin request won the race, and has now committed.
   if (!row) return placeOrder(tx, order);
 
@@ -157,6 +159,7 @@ export async function placeOrder(tx: SellerTransaction, order: NewOrder): Promis
         id, position, product_id, category_id, name, sku, image_id, qty, unit_price, line_total
       from json_populate_recordset(null::order_lines, ${JSON.stringify(lines)})`.compile(tx.db),
   );
+  indexForSearch(tx, 'orders', row.id);
   notify(tx, [{ kind: 'order', recordId: row.id, title: 'New order', body }]);
   recordSales(tx, { ...row, lines }, 1);
   tx.count('orders.placed', 1);

@@ -1,11 +1,12 @@
 import { formatAmount } from '@seller-console/domain';
 import { amountDue, type Order, type OrderDetail } from '@seller-console/domain/orders';
+import type { SellerContext } from '../../platform/seller-scope';
 import type { OrderHead, OrderWithLines } from './tables';
 
-export function presentOrder(row: OrderHead, currency: string): Order {
+export function presentOrder(row: OrderHead, { id: sellerId, currency }: SellerContext): Order {
   return {
     id: row.id,
-    sellerId: row.seller_id,
+    sellerId,
     number: String(row.number),
     ref: row.ref,
     buyerCompany: row.buyer_company,
@@ -33,9 +34,9 @@ export function presentOrder(row: OrderHead, currency: string): Order {
   };
 }
 
-export function presentOrderDetail(order: OrderWithLines, currency: string): OrderDetail {
-  return {
-    ...presentOrder(order, currency),
+export function presentOrderDetail(order: OrderWithLines, seller: SellerContext): OrderDetail {
+  const { currency } = seller;
+  return Object.assign(presentOrder(order, seller), {
     address: order.address,
     timeline: order.timeline,
     lines: order.lines.map((line) => ({
@@ -50,5 +51,5 @@ export function presentOrderDetail(order: OrderWithLines, currency: string): Ord
       unitPrice: formatAmount(line.unit_price, currency),
       lineTotal: formatAmount(line.line_total, currency),
     })),
-  };
+  });
 }

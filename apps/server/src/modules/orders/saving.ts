@@ -1,5 +1,7 @@
 import type { OrderTimelineEntry } from '@seller-console/domain/orders';
+import { indexForSearch } from '../../platform/search-entries';
 import type { SellerTransaction } from '../../platform/seller-transaction';
+import { needsOf } from './derived';
 import type { OrderRow, OrderWithLines } from './tables';
 
 export type OrderChanges = Partial<Omit<OrderRow, 'seller_id' | 'id' | 'number' | 'timeline'>>;
@@ -15,12 +17,15 @@ export function saveOrder(
     ...order.timeline,
     { actor: tx.actor, note: null, at: new Date().toISOString(), ...entry },
   ];
+  const stillPlaced = (changes.status ?? order.status) === 'placed';
+  const needs = order.status === 'placed' && needsOf(stillPlaced ? order.lines : []);
   const update = tx.db
     .updateTable('orders')
-    .set({ ...changes, timeline: JSON.stringify(timeline) })
+    .set({ ...changes, ...needs, timeline: JSON.stringify(timeline) })
     .where('seller_id', '=', tx.seller.id)
     .where('id', '=', order.id);
   tx.defer(update.compile());
+  if (changes.search_key) indexForSearch(tx, 'orders', order.id);
   if (changes.status) {
     tx.count(`orders.${order.status}`, -1);
     tx.count(`orders.${changes.status}`, 1);

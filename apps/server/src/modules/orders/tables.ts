@@ -1,6 +1,6 @@
 import type { Instant, Minor } from '@seller-console/domain';
 import type { OrderStatus, OrderTimelineEntry } from '@seller-console/domain/orders';
-import type { Generated, GeneratedAlways, JSONColumnType, Selectable } from 'kysely';
+import { sql, type Generated, type GeneratedAlways, type JSONColumnType, type Selectable } from 'kysely';
 
 declare module '../../platform/database/connection' {
   interface Tables {
@@ -39,11 +39,24 @@ export interface OrdersTable {
   delivered_at: Instant | null;
   timeline: JSONColumnType<OrderTimelineEntry[]>;
   search_key: string;
+  needed_products: string[];
+  needed_units: number[];
 }
-export type OrderRow = Selectable<OrdersTable>;
+/** What a placed order wants of each product. Only SQL reads it. */
+export type Needs = Pick<OrdersTable, 'needed_products' | 'needed_units'>;
+export type OrderRow = Omit<Selectable<OrdersTable>, keyof Needs>;
 
 /** What a list needs of an order. */
-export type OrderHead = Omit<OrderRow, 'timeline' | 'address' | 'search_key' | 'fee_part' | 'fee_whole'>;
+export type OrderHead = Omit<
+  OrderRow,
+  'seller_id' | 'timeline' | 'address' | 'search_key' | 'fee_part' | 'fee_whole'
+>;
+
+export const HEAD = sql`
+  id, number, ref, buyer_company, buyer_country, buyer_lat, buyer_lng, status, revision,
+  line_count, units, first_item_name, first_item_image_id, subtotal, fee, refunded,
+  tracking_no, carrier, cancel_reason, payment_ref, placed_at, shipped_at, delivered_at`;
+export const ORDER_ROW = sql`${HEAD}, seller_id, timeline, address, search_key, fee_part, fee_whole`;
 
 export interface OrderLinesTable {
   seller_id: string;

@@ -1,16 +1,37 @@
 import { foldCase, formatAmount, id, notFound, text, type Page } from '@seller-console/domain';
 import type { Product, ProductCounts, ProductQuery } from '@seller-console/domain/products';
-import { sql } from 'kysely';
+import { sql, type RawBuilder } from 'kysely';
 import * as z from 'zod';
 import { containing } from '../../platform/database/connection';
-import { readCursor, toPage } from '../../platform/database/paging';
+import { limitTo, readCursor, toPage } from '../../platform/database/paging';
+import { allOf, mayContain } from '../../platform/database/searching';
 import type { SellerScope } from '../../platform/seller-scope';
 import type { SellerTransaction } from '../../platform/seller-transaction';
 import type { ProductRow } from './tables';
 
 const nameCursor = z.tuple([text(0, 500), id]);
 
-export function presentProduct(row: ProductRow, currency: string): Product {
+const PRESENTED_COLUMNS = [
+  'id',
+  'seller_id',
+  'name',
+  'category_id',
+  'description',
+  'image_ids',
+  'unit_price',
+  'moq',
+  'sku',
+  'stock',
+  'low_stock_threshold',
+  'stock_level',
+  'status',
+  'featured_position',
+  'updated_at',
+] as const;
+const PRESENTED = sql.raw(PRESENTED_COLUMNS.join(', '));
+type PresentedRow = Pick<ProductRow, (typeof PRESENTED_COLUMNS)[number]>;
+
+export function presentProduct(row: PresentedRow, currency: string): Product {
   return {
     id: row.id,
     sellerId: row.seller_id,
@@ -49,28 +70,30 @@ export async function getProduct(scope: SellerScope, productId: string): Promise
   return presentProduct(await readProduct(scope, productId), scope.seller.currency);
 }
 
-export async function listProducts({ db, seller }: SellerScope, query: ProductQuery): Promise<Page<Product>> {
+/** Shorter words are in most names, so a list soon fills by reading it in order. */
+const SHORTEST_INDEXED_WORD = 3;
+
+/** What follows `from` to read products whose name or SKU holds every word. Filter it on the seller. */
+function productsContaining(scope: SellerScope, words: string[]): RawBuilder<unknown> {
+  const text = sql`name_key || ' ' || sku_key`;
+  const matches = sql`${text} like all(${words.map(containing)}::text[])`;
+  const indexed = words.filter((word) => word.length >= SHORTEST_INDEXED_WORD);
+  // `coalesce` stops the planner from guessing that few match, and `offset 0` from passing over the index.
+  return indexed.length === 0
+    ? sql`(select * from products where coalesce(${matches}, false)) as products`
+    : sql`(select * from products where ${mayContain(scope, text, indexed)} and ${matches} offset 0) as products`;
+}
+
+export async function listProducts(scope: SellerScope, query: ProductQuery): Promise<Page<Product>> {
+  const { db, seller } = scope;
+  const { status, featured, q } = query;
   const after = readCursor(query.cursor, nameCursor);
-  let select = db.selectFrom('products').selectAll().where('seller_id', '=', seller.id);
-  select = query.status
-    ? select.where('status', '=', query.status)
-    : select.where('status', '<>', 'archived');
-  if (query.featured !== undefined) {
-    select = select.where('featured_position', query.featured ? 'is not' : 'is', null);
-  }
-  if (query.q) {
-    const words = foldCase(query.q).split(/\s+/).map(containing);
-    // `coalesce` stops the planner from guessing that few match, so it reads in name order and stops at a page.
-    select = select.where(
-      sql<boolean>`coalesce(name_key || ' ' || sku_key like all(${words}::text[]), false)`,
-    );
-  }
-  if (after) select = select.where(sql<boolean>`(name_key, id) > (${after[0]}, ${after[1]})`);
-  const rows = await select
-    .orderBy('name_key')
-    .orderBy('id')
-    .limit(query.limit + 1)
-    .execute();
+  const where = [sql`seller_id = ${seller.id}`, status ? sql`status = ${status}` : sql`status <> 'archived'`];
+  if (featured !== undefined) where.push(sql`(featured_position is not null) = ${sql.lit(featured)}`);
+  if (after) where.push(sql`(name_key, id) > (${after[0]}, ${after[1]})`);
+  const { rows } = await sql<PresentedRow & Pick<ProductRow, 'name_key'>>`
+    select ${PRESENTED}, name_key from ${q ? productsContaining(scope, foldCase(q).split(/\s+/)) : sql`products`}
+    where ${allOf(where)} order by name_key, id ${limitTo(query.limit + 1)}`.execute(db);
   return toPage(
     rows,
     query.limit,

@@ -1,5 +1,6 @@
 import { sql } from 'kysely';
 import type { Db } from '../../platform/database/connection';
+import { auditSearchEntries } from '../../platform/search-entries';
 
 /** Each is one statement, so it sees one instant even while the server is working. */
 const CHECKS = [
@@ -51,5 +52,6 @@ const CHECKS = [
 
 export async function auditReturns(db: Db): Promise<string[]> {
   const results = await Promise.all(CHECKS.map((check) => check.$castTo<{ format: string }>().execute(db)));
-  return results.flatMap(({ rows }) => rows.map((row) => row.format));
+  const differences = results.flatMap(({ rows }) => rows.map((row) => row.format));
+  return [...differences, ...(await auditSearchEntries(db, 'returns'))];
 }

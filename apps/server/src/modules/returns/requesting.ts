@@ -1,6 +1,7 @@
 import { conflict, foldCase, invalidField, localDate, notFound, type Instant } from '@seller-console/domain';
 import { lastReturnDay, type NewReturn, type ReturnTimelineEntry } from '@seller-console/domain/returns';
 import { newId } from '../../platform/ids';
+import { indexForSearch } from '../../platform/search-entries';
 import type { SellerTransaction } from '../../platform/seller-transaction';
 import { claimMedia } from '../media';
 import { notify } from '../notifications';
@@ -87,6 +88,7 @@ export async function requestReturn(tx: SellerTransaction, request: NewReturn): 
     })
     .returningAll()
     .executeTakeFirstOrThrow();
+  indexForSearch(tx, 'returns', id);
   notify(tx, [{ kind: 'return', recordId: id, title: 'Return requested', body }]);
   tx.count('returns.requested', 1);
   tx.changed('returns');

@@ -12,6 +12,7 @@ import { products } from './format-1/products';
 import { returns } from './format-1/returns';
 import { sheets } from './format-1/sheets';
 import { statistics } from './format-1/statistics';
+import { format2 } from './format-2';
 
 /** Run in the order of their names. A released entry never changes: a new format is a new entry. */
 export const MIGRATIONS: Record<string, string> = {
@@ -31,4 +32,5 @@ export const MIGRATIONS: Record<string, string> = {
     inbox,
     notifications,
   ].join('\n'),
+  '0002': format2,
 };
