@@ -2,13 +2,14 @@ import { authApi, sellerApi } from '@seller-console/domain/accounts';
 import { featuringApi } from '@seller-console/domain/featuring';
 import { homeApi } from '@seller-console/domain/home';
 import { threadApi } from '@seller-console/domain/inbox';
+import { movementApi } from '@seller-console/domain/inventory';
 import { orderApi, orderStatus } from '@seller-console/domain/orders';
 import { payoutApi } from '@seller-console/domain/payments';
 import { productApi, productStatus } from '@seller-console/domain/products';
 import { returnApi, returnStatus } from '@seller-console/domain/returns';
 import { afterAll, expect, onTestFinished, test, vi } from 'vitest';
 import { testServer } from '../../test/support/test-server';
-import { apiClient } from '../client/api-client';
+import { apiClient, type ApiClient } from '../client/api-client';
 import { startPaymentSandbox } from '../sandbox/payment-service';
 import { DEMO_SIGN_IN, seedDemo, simulateMarketplace } from '.';
 
@@ -30,10 +31,7 @@ test('the demo, though interrupted once, has every status and a clean audit, and
   await seedDemo({ ...address, onProgress });
   expect(onProgress).toHaveBeenLastCalledWith(onProgress.mock.calls.length, onProgress.mock.calls.length);
 
-  const api = apiClient(
-    server.url,
-    (await server.anonymous(authApi.login, { body: DEMO_SIGN_IN })).accessToken,
-  );
+  const api = await demoSeller();
   for (const status of orderStatus.options) {
     expect((await api(orderApi.list, { query: { status } })).items, status).not.toEqual([]);
   }
@@ -83,14 +81,34 @@ test('the simulation takes up what happened before it started, and keeps a selle
   );
 }, 90_000);
 
-test("a delivered order's timeline runs forwards", async () => {
-  const seller = apiClient(
-    server.url,
-    (await server.anonymous(authApi.login, { body: DEMO_SIGN_IN })).accessToken,
-  );
+async function demoSeller(): Promise<ApiClient> {
+  return apiClient(server.url, (await server.anonymous(authApi.login, { body: DEMO_SIGN_IN })).accessToken);
+}
+
+test("a delivered order's timeline runs forwards, and its goods left stock when it was accepted", async () => {
+  const seller = await demoSeller();
   const { items } = await seller(orderApi.list, { query: { status: 'delivered' } });
-  const { timeline } = await seller(orderApi.get, { params: { id: items.at(-1)!.id } });
+  const { id, lines, timeline } = await seller(orderApi.get, { params: { id: items.at(-1)!.id } });
   const times = timeline.map((entry) => entry.at);
   expect(times).toHaveLength(4);
   expect(times).toEqual(times.toSorted());
+
+  const params = { id: lines[0]!.productId };
+  const { items: movements } = await seller(movementApi.list, { params, query: { limit: 200 } });
+  expect(movements.find((movement) => movement.orderId === id)?.at).toBe(times[1]);
+  const oldestFirst = movements.map((movement) => movement.at).reverse();
+  expect(oldestFirst).toEqual(oldestFirst.toSorted());
+});
+
+test('an old return was decided and received within two days of its request', async () => {
+  const seller = await demoSeller();
+  const { id, createdAt } = (await seller(returnApi.list, { query: { status: 'refunded' } })).items.at(-1)!;
+  const { timeline, receivedAt } = await seller(returnApi.get, { params: { id } });
+  const hours = (at: string): number => (Date.parse(at) - Date.parse(createdAt)) / 3_600_000;
+  expect(timeline.slice(0, 3).map(({ event, at }) => [event, hours(at)])).toEqual([
+    ['requested', 0],
+    ['approved', 22],
+    ['received', 44],
+  ]);
+  expect(hours(receivedAt!)).toBe(44);
 });
