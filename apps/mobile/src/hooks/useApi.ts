@@ -1,5 +1,5 @@
 import type { Endpoint, Page, RequestOf, RequestParts, ResponseOf } from '@seller-console/domain';
-import { keepPreviousData, useInfiniteQuery, useQuery } from '@tanstack/react-query';
+import { keepPreviousData, useInfiniteQuery, useQuery, useQueryClient } from '@tanstack/react-query';
 import type { InfiniteData, QueryKey, UseInfiniteQueryResult, UseQueryResult } from '@tanstack/react-query';
 import { createContext, useContext, useMemo } from 'react';
 import { api, type ApiInput } from '@/services/api';
@@ -14,7 +14,10 @@ interface ReadOptions {
 export type ItemOf<E> = ResponseOf<E> extends Page<infer Item> ? Item : never;
 type Paged<E> = UseInfiniteQueryResult<InfiniteData<ResponseOf<E>>>;
 type ListState = 'data' | 'error' | 'isPlaceholderData' | 'hasNextPage' | 'isFetchingNextPage';
-export type ApiList<E> = Pick<Paged<E>, ListState | 'refetch' | 'fetchNextPage'> & { items: ItemOf<E>[] };
+export type ApiList<E> = Pick<Paged<E>, ListState | 'refetch'> & {
+  items: ItemOf<E>[];
+  fetchNextPage(): Promise<void>;
+};
 
 /** False inside a tab that is drawn ahead of its first visit: it shows what is cached, and fetches nothing. */
 export const VisitedContext = createContext(true);
@@ -48,8 +51,11 @@ export function useApiList<E extends Endpoint>(
   { enabled, keepPrevious }: ReadOptions = {},
 ): ApiList<E> {
   const online = useOnline();
+  const visited = useContext(VisitedContext);
+  const client = useQueryClient();
+  const queryKey = [...keyOf(endpoint, input), 'pages'];
   const list = useInfiniteQuery({
-    queryKey: [...keyOf(endpoint, input), 'pages'],
+    queryKey,
     queryFn: ({ pageParam }) =>
       api(endpoint, {
         ...input,
@@ -60,12 +66,21 @@ export function useApiList<E extends Endpoint>(
     meta: { topics: endpoint.topics },
     placeholderData: keepPrevious && online ? keepPreviousData : undefined,
     enabled,
-    subscribed: useContext(VisitedContext),
+    subscribed: visited,
   });
   const pages = list.data?.pages as Page<ItemOf<E>>[] | undefined;
   const items = useMemo(() => pages?.flatMap((page) => page.items) ?? [], [pages]);
   // A query draws again for each property that was read, so spreading it would redraw the rows at every fetch.
-  const { data, error, isPlaceholderData, hasNextPage, isFetchingNextPage, refetch, fetchNextPage } = list;
+  const { data, error, isPlaceholderData, isFetchingNextPage, refetch } = list;
+  const hasNextPage = visited && list.hasNextPage;
+
+  // Adding a page makes the whole list count as fresh, so the pages before it are brought up to date first.
+  async function fetchNextPage(): Promise<void> {
+    const state = client.getQueryState(queryKey);
+    const stale = state?.isInvalidated || state?.fetchStatus === 'fetching';
+    if (stale && (await refetch({ cancelRefetch: false })).isError) return;
+    await list.fetchNextPage({ cancelRefetch: false });
+  }
   return {
     items,
     data,
