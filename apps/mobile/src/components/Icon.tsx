@@ -9,8 +9,8 @@ import { inkColor, type Ink } from './Text';
 
 export type IconName = keyof typeof glyphs;
 
-/** An icon keeps its size when a phone's text grows. */
-const fixedSize = Platform.OS === 'web' ? undefined : false;
+/** An icon keeps its size when a phone's text grows. In a browser, no such prop keeps it a bare element. */
+const growsWithText = Platform.OS === 'web' ? undefined : false;
 
 const glyphStyle = sharedStyle((size: number, color: string) => ({
   fontFamily: 'Ionicons',
@@ -38,7 +38,11 @@ export function Icon(props: { name: IconName; size?: number; ink?: Ink; color?: 
   const { name, size = 20, ink = 'muted', color } = props;
   const theme = useTheme();
   return (
-    <Words aria-hidden allowFontScaling={fixedSize} style={glyphStyle(size, color ?? inkColor(theme, ink))}>
+    <Words
+      aria-hidden
+      allowFontScaling={growsWithText}
+      style={glyphStyle(size, color ?? inkColor(theme, ink))}
+    >
       {String.fromCodePoint(glyphs[name])}
     </Words>
   );

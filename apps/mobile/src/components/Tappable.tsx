@@ -6,6 +6,7 @@ type Access =
   'role' | 'aria-label' | 'aria-checked' | 'aria-selected' | 'aria-expanded' | 'accessibilityState';
 
 export interface TappableProps extends Pick<AccessibilityProps, Access> {
+  'aria-current'?: 'page';
   onPress?(): void;
   disabled?: boolean;
   style?: StyleProp<ViewStyle>;

@@ -14,11 +14,14 @@ const pointer = StyleSheet.create({ own: { cursor: 'pointer', touchAction: 'mani
 
 /** A real button, whatever its role, so Space and Enter work it and the browser tracks the press. */
 export function Tappable(props: TappableProps): ReactElement {
+  // A browser is told the state by the aria props, and a phone by accessibilityState.
   const { style, onPress, accessibilityState, role = 'button', ...rest } = props;
   return (
     <button
       type="button"
       role={role}
+      // Safari's Tab key passes over a button that does not ask for it.
+      tabIndex={0}
       onClick={() => onPress?.()}
       {...domStyle([baseStyles.box, pointer, style])}
       {...(rest as ButtonHTMLAttributes<HTMLButtonElement>)}

@@ -55,3 +55,15 @@ test('a long list keeps its first two pages', async () => {
     pageParams: [null, 'after a'],
   });
 });
+
+test("a team's records are not stored once the user has left it", async () => {
+  useSession.setState({ account: { userId: USER, seller: { id: 'former' } } as Account });
+  const client = newClient();
+  client.setQueryData(['orders'], ['an order']);
+
+  const restored = afterRestart(client);
+  await new Promise((resolve) => setTimeout(resolve));
+  useSession.setState({ account: { userId: USER, seller: null } as Account });
+
+  expect((await restored).getQueryData(['orders'])).toBeUndefined();
+});

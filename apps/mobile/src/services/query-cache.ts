@@ -3,6 +3,7 @@ import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persi
 import { QueryClient, type InfiniteData, type Query } from '@tanstack/react-query';
 import type { PersistedClient, PersistQueryClientOptions } from '@tanstack/react-query-persist-client';
 import { accountStorage } from './account-storage';
+import { useSession } from './session-store';
 
 export const CACHE_KEY = 'cache';
 /** Raise it when an answer's shape changes, so that no screen is fed the old one. */
@@ -74,15 +75,22 @@ function serializeCache(client: PersistedClient): string {
   return envelope(kept);
 }
 
-const pause = (ms: number): Promise<void> => new Promise((resolve) => setTimeout(resolve, ms));
+/** Opening a screen changes the cache, and must not wait for it to be stored. */
+async function serializeSoon(client: PersistedClient): Promise<string> {
+  const currentSeller = (): string | undefined => useSession.getState().account?.seller?.id;
+  const seller = currentSeller();
+  await new Promise((resolve) => setTimeout(resolve, STORE_AFTER_MS));
+  // Someone who has left a team meanwhile keeps none of its records.
+  const queries = currentSeller() === seller ? client.clientState.queries : [];
+  return serializeCache({ ...client, clientState: { ...client.clientState, queries } });
+}
 
 export function persistenceFor(userId: string): Omit<PersistQueryClientOptions, 'queryClient'> {
   return {
     persister: createAsyncStoragePersister({
       storage: accountStorage(userId),
       key: CACHE_KEY,
-      // Opening a screen changes the cache, and must not wait for it to be stored.
-      serialize: (client) => pause(STORE_AFTER_MS).then(() => serializeCache(client)),
+      serialize: serializeSoon,
       throttleTime: 500,
     }),
     maxAge: CACHE_AGE_MS,

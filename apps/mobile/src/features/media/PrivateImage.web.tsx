@@ -1,5 +1,6 @@
 import { useEffect, useState, type CSSProperties, type ReactElement } from 'react';
 import { useOnline } from '@/services/connectivity';
+import { useSession } from '@/services/session-store';
 import { currentToken } from '@/services/tokens';
 import { forgetImagesAtSignOut, imageAddress, type PrivateImageProps } from './private-images';
 
@@ -29,6 +30,7 @@ async function download(address: string, rejected?: string): Promise<Blob> {
 
 async function objectUrlFor(address: string): Promise<string> {
   const blob = kept.has(address) ? undefined : await download(address);
+  if (!useSession.getState().account) throw new Error('Signed out while the image was on its way');
   const url = kept.get(address) ?? URL.createObjectURL(blob as Blob);
   kept.delete(address);
   kept.set(address, url);
