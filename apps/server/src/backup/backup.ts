@@ -7,7 +7,7 @@ import copyStreams from 'pg-copy-streams';
 import * as tar from 'tar';
 import { storedMediaKeys } from '../modules/media';
 import { queryBuilder } from '../platform/database/connection';
-import { LATEST_FORMAT, migrate } from '../platform/database/migrate';
+import { migrate, storedFormat } from '../platform/database/migrate';
 import { send } from '../platform/database/round-trip';
 import { openMediaStore } from '../platform/media/store';
 import type { Settings } from '../platform/settings';
@@ -15,6 +15,7 @@ import { copyTarget, listTables, withCopyPool, withScratch, type Manifest } from
 
 async function dumpDatabase(client: pg.PoolClient, folder: string): Promise<Manifest> {
   await client.query('begin isolation level repeatable read read only');
+  const format = (await storedFormat(client)) as string;
   const tables = await listTables(client);
   await mkdir(path.join(folder, 'tables'));
   for (const table of tables) {
@@ -26,14 +27,15 @@ async function dumpDatabase(client: pg.PoolClient, folder: string): Promise<Mani
     where schemaname = current_schema() and last_value is not null`);
   const media = await storedMediaKeys(queryBuilder((statement) => send(client, [statement])));
   await client.query('commit');
-  return { format: LATEST_FORMAT, tables, sequences, media };
+  return { format, tables, sequences, media };
 }
 
 /** The tables come from one snapshot, and media files never change, so the server can keep running. */
 export async function backUp(settings: Settings, file: string): Promise<void> {
   await withScratch(path.dirname(path.resolve(file)), async (folder) => {
     const manifest = await withCopyPool(settings, async (pool) => {
-      await migrate(pool);
+      // An older database is saved as it is, so that the backup is a way back from an upgrade.
+      if (!(await storedFormat(pool))) await migrate(pool);
       const client = await pool.connect();
       return dumpDatabase(client, folder).finally(() => client.release());
     });

@@ -6,9 +6,11 @@ import { orderApi, orderBatchApi } from '@seller-console/domain/orders';
 import { paymentApi } from '@seller-console/domain/payments';
 import { productApi } from '@seller-console/domain/products';
 import { returnApi } from '@seller-console/domain/returns';
+import pg from 'pg';
 import sharp from 'sharp';
 import { expect, test } from 'vitest';
 import { apiClient } from '../../src/client/api-client';
+import { migrate, storedFormat } from '../../src/platform/database/migrate';
 import { MIGRATIONS } from '../../src/platform/migrations';
 import { command, dataFolder, serveProcess } from '../support/server-process';
 import { createDatabase } from '../support/test-server';
@@ -36,4 +38,31 @@ test.each(Object.keys(MIGRATIONS))('data stored in format %s opens whole', async
   expect((await api(orderBatchApi.inStock, {})).orders).toMatchObject([{ id: waiting[0]!.id }]);
   const image = await api(mediaApi.get, { params: { id: products[0]!.imageIds[0]! } });
   expect(await sharp(image as Buffer).metadata()).toMatchObject({ width: 8, height: 8 });
+});
+
+test.each(Object.keys(MIGRATIONS))(
+  'format %s restores whole into a database that was opened before',
+  async (format) => {
+    const environment = { DATA_DIR: await dataFolder(), DATABASE_URL: await createDatabase() };
+    const backup = path.join(import.meta.dirname, `${format}.backup`);
+    expect(await command(['audit'], environment).ended).toMatchObject({ status: 0 });
+    expect(await command(['restore', backup], environment).ended).toMatchObject({ status: 0 });
+    expect(await command(['audit'], environment).ended).toMatchObject({ output: 'The audit is clean.\n' });
+  },
+);
+
+test('neither backup nor audit migrates a database under an older server', async () => {
+  const environment = { DATA_DIR: await dataFolder(), DATABASE_URL: await createDatabase() };
+  const olderServer = new pg.Pool({ connectionString: environment.DATABASE_URL, idleTimeoutMillis: 0 });
+  await migrate(olderServer, '0001');
+
+  const backup = path.join(environment.DATA_DIR, 'before-upgrade');
+  expect(await command(['backup', backup], environment).ended).toMatchObject({ status: 0 });
+  expect((await command(['audit'], environment).ended).output).toContain('in format 0001 and in use');
+  expect(await storedFormat(olderServer)).toBe('0001');
+
+  await olderServer.end();
+  expect(await command(['audit'], environment).ended).toMatchObject({ status: 0 });
+  const elsewhere = { ...environment, DATABASE_URL: await createDatabase() };
+  expect(await command(['restore', backup], elsewhere).ended).toMatchObject({ status: 0 });
 });

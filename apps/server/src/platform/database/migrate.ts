@@ -1,9 +1,18 @@
 import { Kysely, Migrator, PostgresDialect, sql } from 'kysely';
 import type pg from 'pg';
 import { MIGRATIONS } from '../migrations';
+import { UNDOING } from '../migrations/undoing';
 import { OperatorError } from '../operator-error';
 
 export const LATEST_FORMAT = Object.keys(MIGRATIONS).at(-1) as string;
+
+const fromNewerVersion = (): Error =>
+  new OperatorError('This database was written by a newer Seller Console. Upgrade to open it.');
+
+const running =
+  (statements: string) =>
+  async (on: Kysely<unknown>): Promise<void> =>
+    void (await sql.raw(statements).execute(on));
 
 /** Kysely runs the pending migrations in one transaction, under a lock that other starting servers wait on. */
 export async function migrate(pool: pg.Pool, format: string = LATEST_FORMAT): Promise<void> {
@@ -11,13 +20,22 @@ export async function migrate(pool: pg.Pool, format: string = LATEST_FORMAT): Pr
   const migrations = Object.fromEntries(
     Object.entries(MIGRATIONS).map(([name, statements]) => [
       name,
-      { up: async (on: Kysely<unknown>) => void (await sql.raw(statements).execute(on)) },
+      { up: running(statements), down: running(UNDOING[name] ?? '') },
     ]),
   );
   const provider = { getMigrations: () => Promise.resolve(migrations) };
   const { error } = await new Migrator({ db, provider }).migrateTo(format);
-  if (error instanceof Error && /previously executed migration .* is missing/.test(error.message)) {
-    throw new OperatorError('This database was written by a newer Seller Console. Upgrade to open it.');
-  }
+  if (error instanceof Error && /previously executed migration .* is missing/.test(error.message))
+    throw fromNewerVersion();
   if (error) throw error;
+}
+
+/** The format that the database is in, without changing it. Null for a new database. */
+export async function storedFormat(db: pg.Pool | pg.ClientBase): Promise<string | null> {
+  const { rowCount: hasTables } = await db.query(`select where to_regclass('kysely_migration') is not null`);
+  if (!hasTables) return null;
+  const { rows } = await db.query<{ name: string | null }>('select max(name) as name from kysely_migration');
+  const format = rows[0]?.name ?? null;
+  if (format !== null && !(format in MIGRATIONS)) throw fromNewerVersion();
+  return format;
 }
