@@ -61,7 +61,9 @@ export async function startServer(options: ServerOptions): Promise<RunningServer
 
   async function close(): Promise<void> {
     live.io.engine.close();
-    await Promise.all([app.close(), runner.stop()]);
+    // A connection whose request was still running would otherwise be kept alive for over a minute.
+    const sweeping = setInterval(() => app.server.closeIdleConnections(), 100);
+    await Promise.all([app.close(), runner.stop()]).finally(() => clearInterval(sweeping));
     await live.io.of('/').adapter.close();
     await closePools();
   }

@@ -52,8 +52,8 @@ test('SIGTERM lets a request finish, then stops the database; the log holds no s
   expect((await seller.api(refundApi.create, { body: { returnId, amount: '5' } })).status).toBe('succeeded');
   sandbox.behave('succeed');
 
-  const { status, output } = await server.ended;
-  expect(status).toBe(0);
+  await vi.waitFor(() => expect(server.child.exitCode).toBe(0), PATIENCE);
+  const { output } = await server.ended;
   expect(existsSync(path.join(DATA_DIR, 'postgres/postmaster.pid'))).toBe(false);
   for (const line of output.trim().split('\n')) expect(JSON.parse(line)).toHaveProperty('level');
   for (const secret of ['Private words', seller.password, seller.accessToken, sandbox.key])
