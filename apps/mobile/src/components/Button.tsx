@@ -64,7 +64,7 @@ export function IconButton(
       aria-label={badge ? `${label}, ${badge}` : label}
       onPress={() => void onPress()}
       disabled={disabled || !allowed}
-      style={[styles.control, styles[kind], kind === 'header' && styles.round, style]}
+      style={[styles.control, styles[kind], (kind === 'header' || kind === 'accent') && styles.round, style]}
       {...rest}
     >
       <Icon name={icon} size={22} ink={ink ?? (kind === 'plain' ? 'body' : INKS[kind])} />

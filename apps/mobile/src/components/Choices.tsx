@@ -1,8 +1,9 @@
-import type { ReactElement } from 'react';
-import { ScrollView, View } from 'react-native';
+import { useCallback, useEffect, useRef, type ReactElement, type Ref } from 'react';
+import { ScrollView, View, type ScrollViewProps } from 'react-native';
 import { radius, size, space } from '@/constants/theme';
 import { useCanWrite, type Writer } from '@/hooks/usePermissions';
 import { themedStyles } from '@/hooks/useTheme';
+import { deviceLocale } from '@/lib/device-locale';
 import { Icon } from './Icon';
 import { Column, Row } from './Stack';
 import { Tappable } from './Tappable';
@@ -23,15 +24,45 @@ interface ChoiceProps<Value> {
 }
 
 const withCount = ({ label, count }: Option<unknown>): string =>
-  count === undefined ? label : `${label} (${count})`;
+  count === undefined ? label : `${label} (${count.toLocaleString(deviceLocale().tag)})`;
+
+/** Scrolls a strip so that its chosen option shows, with a part of the next one. */
+function useChosenInSight(
+  options: readonly Option<unknown>[],
+  value: unknown,
+): ScrollViewProps & { ref: Ref<ScrollView> } {
+  const ref = useRef<ScrollView>(null);
+  const widths = useRef({ strip: 0, content: 0 });
+  const middle = (options.findIndex((option) => option.value === value) + 0.5) / options.length;
+  const reveal = useCallback(() => {
+    const { strip, content } = widths.current;
+    if (strip > 0 && content > strip)
+      ref.current?.scrollTo({ x: Math.max(0, middle * content - strip / 2), animated: false });
+  }, [middle]);
+  useEffect(reveal, [reveal]);
+  return {
+    ref,
+    horizontal: true,
+    showsHorizontalScrollIndicator: false,
+    onLayout({ nativeEvent }) {
+      widths.current.strip = nativeEvent.layout.width;
+      reveal();
+    },
+    onContentSizeChange(width) {
+      // Counts that arrive widen it; one that ticks must not pull it from under a finger.
+      const widened = width - widths.current.content > size.touch;
+      widths.current.content = width;
+      if (widened) reveal();
+    },
+  };
+}
 
 /** Tabs over a list, with an orange underline. */
 export function Segments<Value>({ label, options, value, onChange }: ChoiceProps<Value>): ReactElement {
   const styles = useStyles();
   return (
     <ScrollView
-      horizontal
-      showsHorizontalScrollIndicator={false}
+      {...useChosenInSight(options, value)}
       style={styles.segments}
       contentContainerStyle={styles.fill}
     >
@@ -63,8 +94,9 @@ export function Chips<Value>({
   wrap,
 }: ChoiceProps<Value> & { wrap?: boolean }): ReactElement {
   const styles = useStyles();
+  const strip = useChosenInSight(options, value);
   const chips = (
-    <Row role="radiogroup" aria-label={label} wrap={wrap} style={styles.chips}>
+    <Row role="radiogroup" aria-label={label} wrap={wrap} style={{ rowGap: 0 }}>
       {options.map((option) => (
         <Tappable
           key={option.label}
@@ -85,7 +117,7 @@ export function Chips<Value>({
   return wrap ? (
     chips
   ) : (
-    <ScrollView horizontal showsHorizontalScrollIndicator={false} style={styles.fixed}>
+    <ScrollView {...strip} style={styles.fixed}>
       {chips}
     </ScrollView>
   );
@@ -155,14 +187,14 @@ const useStyles = themedStyles((theme) => ({
   segment: {
     flexGrow: 1,
     minHeight: size.touch,
-    paddingHorizontal: space.md,
+    paddingHorizontal: 10,
     alignItems: 'center',
     justifyContent: 'center',
     borderBottomWidth: 2,
     borderColor: 'transparent',
   },
   underlined: { borderColor: theme.accent },
-  chips: { rowGap: 0 },
+
   target: { minHeight: size.touch, minWidth: size.touch, alignItems: 'center', justifyContent: 'center' },
   chip: {
     borderRadius: radius.pill,

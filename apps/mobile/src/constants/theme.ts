@@ -30,6 +30,7 @@ const light = {
   body: '#374151',
   muted: '#626977',
   shadow: '0 2px 8px rgba(0,0,0,0.06)',
+  floatingShadow: '0 6px 24px rgba(10,14,36,0.28)',
   tones: {
     navy: { text: '#1E2B6B', tint: '#EBEDF7', solid: '#1E2B6B' },
     blue: { text: '#1D4ED8', tint: '#EFF6FF', solid: '#2563EB' },
@@ -62,6 +63,7 @@ const dark: Theme = {
   body: '#D5D9E8',
   muted: '#A3AAC4',
   shadow: '0 2px 8px rgba(0,0,0,0.3)',
+  floatingShadow: '0 6px 24px rgba(0,0,0,0.8)',
   tones: {
     navy: { text: '#B4C0FF', tint: '#232C5C', solid: '#B4C0FF' },
     blue: { text: '#93C5FD', tint: '#16294D', solid: '#60A5FA' },

@@ -11,7 +11,9 @@ export type ToastKind = 'success' | 'error' | 'info';
 
 function show(type: ToastKind, title: string, options: ToastOptions = {}): void {
   const visibilityTime = options.action || type === 'error' ? 6000 : 3000;
-  Toast.show({ type, text1: title, props: options, visibilityTime });
+  // A success closes the sheet that it comes from, so it need not keep clear of it.
+  const position = type === 'success' ? 'bottom' : undefined;
+  Toast.show({ type, text1: title, props: options, visibilityTime, position });
 }
 
 export const toast = {

@@ -40,7 +40,7 @@ export function Sheet(props: SheetProps): ReactElement | null {
             </View>
             <ScrollView contentContainerStyle={[styles.margins, styles.content]}>{children}</ScrollView>
             {footer && (
-              <Row wrap justify="flex-end" style={styles.margins}>
+              <Row wrap justify="flex-end" style={[styles.margins, styles.footer]}>
                 {footer}
               </Row>
             )}
@@ -64,5 +64,6 @@ const useStyles = themedStyles((theme) => ({
   },
   dialog: { width: size.dialog, borderRadius: radius.sheet, paddingHorizontal: space.sm },
   margins: { paddingHorizontal: space.lg },
+  footer: { paddingTop: space.xs },
   content: { gap: space.md, paddingVertical: space.xs },
 }));

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { createPortal } from 'react-dom';
 import { Toasts } from './Toasts';
 
-const aboveDialogs = { position: 'fixed', top: 0, left: 0, right: 0, zIndex: 10_000 } as const;
+const aboveDialogs = { position: 'fixed', inset: 0, zIndex: 10_000, pointerEvents: 'none' } as const;
 
 export function ToastHost(): ReactElement {
   return createPortal(

@@ -3,18 +3,25 @@ import { useTranslation } from 'react-i18next';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfigParams } from 'react-native-toast-message';
 import { radius, size, space } from '@/constants/theme';
+import { useLayout } from '@/hooks/useLayout';
 import { useTheme } from '@/hooks/useTheme';
 import type { ToastKind, ToastOptions } from '@/services/toast';
 import { Button, IconButton } from '../Button';
 import { Icon } from '../Icon';
 import { Column, Row } from '../Stack';
 import { Text } from '../Text';
+import { useOpenSheets } from './open-sheets';
+
+const ABOVE_BARS = 78;
 
 const LOOKS = {
   success: { tone: 'green', icon: 'checkmark-circle' },
   error: { tone: 'red', icon: 'alert-circle' },
   info: { tone: 'blue', icon: 'notifications' },
 } as const;
+
+/** A wide screen has its buttons at the right. */
+const besideSidebar = { alignSelf: 'flex-start', marginLeft: size.sidebar + space.xl } as const;
 
 function ToastCard({
   type,
@@ -25,31 +32,26 @@ function ToastCard({
 }: ToastConfigParams<ToastOptions>): ReactElement | null {
   const { t } = useTranslation();
   const theme = useTheme();
+  const { wide } = useLayout();
   if (!isVisible) return null;
   const { tone, icon } = LOOKS[type as ToastKind];
   const { detail, action } = props;
-  const edge = {
+  const frame = {
+    width: '92%',
+    maxWidth: size.listPane,
+    minHeight: 52,
+    paddingLeft: space.md,
+    paddingVertical: space.xs,
     borderWidth: 1,
     borderColor: theme.border,
     borderLeftWidth: 5,
     borderLeftColor: theme.tones[tone].solid,
-  };
-  const frame = {
-    width: '92%',
-    maxWidth: size.dialog,
-    minHeight: 52,
-    paddingLeft: space.md,
-    paddingVertical: space.xs,
+    borderRadius: radius.tile,
+    backgroundColor: theme.card,
+    boxShadow: theme.floatingShadow,
   } as const;
   return (
-    <Row
-      role="alert"
-      style={[
-        frame,
-        edge,
-        { borderRadius: radius.tile, backgroundColor: theme.card, boxShadow: theme.shadow },
-      ]}
-    >
+    <Row role="alert" style={[frame, wide && besideSidebar]}>
       <Icon name={icon} size={22} ink={tone} />
       <Column gap="none" grow>
         <Text variant="strong" numberOfLines={4}>
@@ -79,6 +81,16 @@ function ToastCard({
 const card = (params: ToastConfigParams<ToastOptions>): ReactElement => <ToastCard {...params} />;
 const config = { success: card, error: card, info: card };
 
+/** Toasts float above the tab bar or a screen's buttons, so that those and the header stay within reach. */
 export function Toasts(): ReactElement {
-  return <Toast config={config} topOffset={useSafeAreaInsets().top + 6} />;
+  const { top, bottom } = useSafeAreaInsets();
+  const sheetOpen = useOpenSheets(({ count }) => count > 0);
+  return (
+    <Toast
+      config={config}
+      position={sheetOpen ? 'top' : 'bottom'}
+      topOffset={top + 6}
+      bottomOffset={bottom + ABOVE_BARS}
+    />
+  );
 }
