@@ -8,8 +8,8 @@ import { Bound } from '@/components/fields/Bound';
 import { api } from '@/services/api';
 import { signIn, tokenDelivery } from '@/services/session';
 import { CodeSender } from './CodeSender';
-import { CodeField, EmailField, PasswordField } from './CredentialFields';
-import type { AddressProps } from './PasswordForm';
+import { CodeField, PasswordField, UsernameField, type AddressProps } from './CredentialFields';
+import { PasswordManagerForm } from './PasswordManagerForm';
 import { Submit, submitterOf } from './submitting';
 
 type Way = 'verify' | 'reset';
@@ -29,15 +29,7 @@ function AddressStep({
       <Text>{t('accounts.code.intro', { digits: CODE_DIGITS })}</Text>
       <Bound control={form.control} name="email">
         {(field) => (
-          <EmailField
-            {...field}
-            onChange={(text) => {
-              field.onChange(text);
-              onEmail(text);
-            }}
-            enterKeyHint="send"
-            onSubmitEditing={submit}
-          />
+          <UsernameField {...field} onEmail={onEmail} enterKeyHint="send" onSubmitEditing={submit} />
         )}
       </Bound>
       <Submit control={form.control} label={t('accounts.code.send')} onPress={submit} />
@@ -59,7 +51,7 @@ function CodeStep({ way, email }: { way: Way; email: string }): ReactElement {
     );
   });
   return (
-    <>
+    <PasswordManagerForm username={email} onSubmit={submit}>
       <Bound control={form.control} name="code">
         {(field) => <CodeField {...field} autoFocus onSubmitEditing={submit} />}
       </Bound>
@@ -81,7 +73,7 @@ function CodeStep({ way, email }: { way: Way; email: string }): ReactElement {
         label={t(resetting ? 'accounts.code.setPassword' : 'accounts.signIn')}
         onPress={submit}
       />
-    </>
+    </PasswordManagerForm>
   );
 }
 

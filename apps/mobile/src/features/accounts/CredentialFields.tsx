@@ -18,6 +18,24 @@ export function EmailField(props: Props): ReactElement {
   );
 }
 
+/** The address is kept above the sign-in forms, so that it survives a change of mind. */
+export interface AddressProps {
+  email: string;
+  onEmail(email: string): void;
+}
+
+export function UsernameField({
+  onChange,
+  onEmail,
+  ...props
+}: Props & Pick<AddressProps, 'onEmail'>): ReactElement {
+  function change(text: string): void {
+    onChange(text);
+    onEmail(text);
+  }
+  return <EmailField autoComplete="username" onChange={change} {...props} />;
+}
+
 export function PasswordField({
   label,
   hint,

@@ -7,14 +7,9 @@ import type { TextInput } from 'react-native';
 import { Bound } from '@/components/fields/Bound';
 import { api } from '@/services/api';
 import { signIn, tokenDelivery } from '@/services/session';
-import { EmailField, PasswordField } from './CredentialFields';
+import { PasswordField, UsernameField, type AddressProps } from './CredentialFields';
+import { PasswordManagerForm } from './PasswordManagerForm';
 import { Submit, submitterOf } from './submitting';
-
-/** The address is kept above the forms, so that it survives a change of mind. */
-export interface AddressProps {
-  email: string;
-  onEmail(email: string): void;
-}
 
 export function PasswordForm({
   way,
@@ -29,15 +24,12 @@ export function PasswordForm({
   );
   const creating = way === 'register';
   return (
-    <>
+    <PasswordManagerForm onSubmit={submit}>
       <Bound control={form.control} name="email">
         {(field) => (
-          <EmailField
+          <UsernameField
             {...field}
-            onChange={(text) => {
-              field.onChange(text);
-              onEmail(text);
-            }}
+            onEmail={onEmail}
             enterKeyHint="next"
             onSubmitEditing={() => passwordInput.current?.focus()}
           />
@@ -61,6 +53,6 @@ export function PasswordForm({
         label={t(creating ? 'accounts.create' : 'accounts.signIn')}
         onPress={submit}
       />
-    </>
+    </PasswordManagerForm>
   );
 }

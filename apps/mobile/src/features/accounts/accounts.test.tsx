@@ -5,6 +5,8 @@ import { fireEvent, render, screen } from '@testing-library/react-native';
 import * as Location from 'expo-location';
 import { Text } from '@/components';
 import { locateCountry } from '@/services/location';
+import { press, typeInto } from '../../../test/gestures';
+import { testHome } from '../../../test/home';
 import { refuse, renderApp, serve, testAccount } from '../../../test/render-app';
 import { CrashBoundary } from './CrashBoundary';
 
@@ -20,9 +22,6 @@ function deviceIs(position: { latitude: number; longitude: number } | 'denied') 
   jest.mocked(Location.getCurrentPositionAsync).mockResolvedValue({ coords: position } as never);
 }
 
-const type = async (label: string, text: string) =>
-  fireEvent.changeText(await screen.findByLabelText(label), text);
-const press = async (name: string | RegExp) => fireEvent.press(await screen.findByRole('button', { name }));
 const tokens = { accessToken: 'access', refreshToken: 'refresh' };
 const standing = { addressProved: true, hasPassword: true, invitations: [] };
 const nothing = { items: [], nextCursor: null };
@@ -38,23 +37,7 @@ beforeEach(() => {
 
 test('check 1: a new account registers, then sees the review banner and the empty Products', async () => {
   const registered = testAccount({ status: 'pending_review' });
-  const counts = {
-    ordersWaiting: 0,
-    ordersToShip: 0,
-    returnsWaiting: 0,
-    lowStock: 0,
-    unreadMessages: 0,
-    unreadNotifications: 0,
-  };
-  const sales = { date: '2026-01-01', todaySales: '0.00', lastWeekSales: '0.00', recentSales: [] };
-  serve(homeApi.get, {
-    ...counts,
-    ...sales,
-    hasProducts: false,
-    featured: [],
-    nextPayout: null,
-    oldestOrders: [],
-  });
+  serve(homeApi.get, testHome({ hasProducts: false }));
   serve(productApi.list, nothing);
   serve(productApi.counts, { draft: 0, active: 0, paused: 0, archived: 0, featured: 0 });
   serve(authApi.register, tokens);
@@ -65,15 +48,15 @@ test('check 1: a new account registers, then sees the review banner and the empt
   deviceIs({ latitude: 52.52, longitude: 13.4 });
 
   await renderApp('/', null);
-  await type('E-mail address', 'owner@example.test');
+  await typeInto('E-mail address', 'owner@example.test');
   await press('Create account');
-  await type('Password', 'a long password');
+  await typeInto('Password', 'a long password');
   await press('Create account');
-  await type('Business name', 'Spree Handel');
+  await typeInto('Business name', 'Spree Handel');
   await press('Use my location');
   await screen.findByLabelText('Currency: EUR');
-  await type('Contact name', 'Sales desk');
-  await type('Phone', '+49 30 123456');
+  await typeInto('Contact name', 'Sales desk');
+  await typeInto('Phone', '+49 30 123456');
   await press('Register business');
 
   expect(await screen.findByText('Your account is under review')).toBeOnTheScreen();
@@ -93,7 +76,7 @@ test('with location denied the country is chosen by hand, and a chosen currency 
     ['Country', 'Japan'],
   ] as const) {
     fireEvent.press(screen.getByLabelText(`${field}: Choose`));
-    await type('Search', choice);
+    await typeInto('Search', choice);
     await press(choice);
   }
   await press('Register business');
@@ -117,17 +100,17 @@ test('a wrong password is explained, and a code resets it', async () => {
   serve(authApi.code, {});
   const resets = serve(authApi.reset, tokens);
   await renderApp('/', null);
-  await type('E-mail address', 'Owner@example.test');
-  await type('Password', 'not it');
+  await typeInto('E-mail address', 'Owner@example.test');
+  await typeInto('Password', 'not it');
   await press('Sign in');
   expect(await screen.findByText('The password is wrong.')).toBeOnTheScreen();
 
   await press('Forgot password?');
   await press('Send code');
-  await type('One-time code', ' 123 456');
+  await typeInto('One-time code', ' 123 456');
   await press('Set password');
   expect(await screen.findByText('Use at least 8 characters.')).toBeOnTheScreen();
-  await type('New password', 'a new password');
+  await typeInto('New password', 'a new password');
   await press('Set password');
   expect(await screen.findByText('Register your business')).toBeOnTheScreen();
   expect(resets.map(({ body }) => body)).toMatchObject([
