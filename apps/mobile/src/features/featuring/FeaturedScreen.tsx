@@ -109,6 +109,7 @@ export default function FeaturedScreen(): ReactElement {
         }
         status="active"
         featured={false}
+        none={t('featuring.noneToPick')}
         onPick={(product) => void bringIn(product, task?.kind === 'replace' ? task.product : undefined)}
         onClose={close}
       />

@@ -62,7 +62,13 @@ export function ShelfRow(props: ShelfRowProps): ReactElement {
   );
 
   return (
-    <Card style={{ padding: space.md, paddingBottom: roomy ? space.md : space.xxs, gap: space.sm }}>
+    <Card
+      style={{
+        padding: space.md,
+        paddingBottom: roomy && !product.lowStock ? space.md : space.xxs,
+        gap: space.sm,
+      }}
+    >
       <Row>
         {handle}
         <ProductLine product={product} place={position + 1} />

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button, Card, Notice, Text } from '@/components';
+import { Button, Card, Notice, Row, Text } from '@/components';
 import { open } from '@/services/navigation';
 import { useSeller } from '@/services/session-store';
 
@@ -22,13 +22,15 @@ export function FirstProduct(): ReactElement {
   return (
     <Card title={t('home.firstProduct.title')} icon="bag-handle-outline" tone="purple">
       <Text ink="muted">{t('home.firstProduct.hint')}</Text>
-      <Button
-        icon="add"
-        label={t('home.firstProduct.add')}
-        writes="owner"
-        onPress={() => open('ProductEditor', { id: 'new' })}
-        style={{ alignSelf: 'flex-start' }}
-      />
+      <Row wrap>
+        <Button
+          icon="add"
+          label={t('home.firstProduct.add')}
+          writes="owner"
+          onPress={() => open('ProductEditor', { id: 'new' })}
+        />
+        <Button kind="outline" label={t('sheets.title')} writes="owner" onPress={() => open('ImportSheet')} />
+      </Row>
     </Card>
   );
 }

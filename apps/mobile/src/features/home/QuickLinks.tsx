@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Card, IconTile, Row, Tappable, Text } from '@/components';
+import { Card, IconTile, Row, Tappable, Text, type IconName } from '@/components';
 import { DESTINATIONS } from '@/app/destinations';
 import { space } from '@/constants/theme';
 import { open } from '@/services/navigation';
@@ -19,7 +19,11 @@ export function QuickLinks(): ReactElement {
             onPress={() => open(name)}
             style={{ width: '33.3%', alignItems: 'center', gap: space.xs, paddingVertical: space.sm }}
           >
-            <IconTile name={DESTINATIONS[name].icon} tone={DESTINATIONS[name].tone} size={46} />
+            <IconTile
+              name={`${DESTINATIONS[name].icon}-outline` as IconName}
+              tone={DESTINATIONS[name].tone}
+              size={46}
+            />
             <Text variant="caption" ink="body" align="center">
               {t(`common.nav.${name}`)}
             </Text>

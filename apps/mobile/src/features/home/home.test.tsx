@@ -1,35 +1,18 @@
-import { homeApi, type Home } from '@seller-console/domain/home';
+import { homeApi } from '@seller-console/domain/home';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { navigationRef } from '@/services/navigation';
+import { testHome } from '../../../test/home';
 import { renderApp, serve, testAccount } from '../../../test/render-app';
 
-const home = (fields: Partial<Home> = {}): Home => ({
-  date: new Date().toISOString().slice(0, 10),
-  todaySales: '0.00',
-  lastWeekSales: '0.00',
-  recentSales: [],
-  ordersWaiting: 0,
-  ordersToShip: 0,
-  returnsWaiting: 0,
-  lowStock: 0,
-  unreadMessages: 0,
-  unreadNotifications: 0,
-  hasProducts: true,
-  featured: [],
-  nextPayout: null,
-  oldestOrders: [],
-  ...fields,
-});
-
 test('check 1: a new seller sees the review banner and "Add your first product"', async () => {
-  serve(homeApi.get, home({ hasProducts: false }));
+  serve(homeApi.get, testHome({ hasProducts: false }));
   await renderApp('/', testAccount({ status: 'pending_review' }));
   expect(await screen.findByText('Add your first product')).toBeOnTheScreen();
   expect(screen.getByText('Your account is under review')).toBeOnTheScreen();
 });
 
 test('a suspended seller is told why everything is read-only', async () => {
-  serve(homeApi.get, home({ hasProducts: false }));
+  serve(homeApi.get, testHome({ hasProducts: false }));
   await renderApp('/', testAccount({ status: 'suspended' }));
   expect(await screen.findByLabelText('Add product')).toBeDisabled();
   expect(screen.getByText(/suspended this business, so everything is read-only/)).toBeOnTheScreen();
@@ -39,13 +22,13 @@ test.each([
   ['150.00', '50% ahead'],
   ['40.00', '40% of that so far'],
 ])('sales of %s against 100.00 last week read "%s"', async (todaySales, verdict) => {
-  serve(homeApi.get, home({ todaySales, lastWeekSales: '100.00' }));
+  serve(homeApi.get, testHome({ todaySales, lastWeekSales: '100.00' }));
   await renderApp('/');
   expect(await screen.findByText(verdict)).toBeOnTheScreen();
 });
 
 test("an earlier day's figure is not called today's", async () => {
-  serve(homeApi.get, home({ date: '2026-03-31' }));
+  serve(homeApi.get, testHome({ date: '2026-03-31' }));
   await renderApp('/');
   expect(await screen.findByText('Sales on 31 Mar 2026')).toBeOnTheScreen();
 });
@@ -56,7 +39,7 @@ test.each([
   ['Low stock', 'Inventory', { filter: 'low' }],
   ['Unread inbox', 'Inbox', { filter: 'unread' }],
 ])('the %s tile opens %s, already filtered', async (tile, name, params) => {
-  serve(homeApi.get, home());
+  serve(homeApi.get, testHome());
   await renderApp('/');
   fireEvent.press(await screen.findByText(tile));
   await waitFor(() => expect(navigationRef.getCurrentRoute()).toMatchObject({ name, params }));

@@ -1,8 +1,8 @@
-import { threadApi, type Thread, type ThreadDetail, type ThreadOrder } from '@seller-console/domain/inbox';
+import { threadApi, type ThreadDetail, type ThreadOrder } from '@seller-console/domain/inbox';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView } from 'react-native';
-import { Button, Column, IconButton, LinkRow, Missing, ORDER_TONES, Pill, Row } from '@/components';
+import { Button, Column, LinkRow, Missing, ORDER_TONES, Pill, Row } from '@/components';
 import { space } from '@/constants/theme';
 import { useAction } from '@/hooks/useAction';
 import { useFormat } from '@/hooks/useFormat';
@@ -28,39 +28,10 @@ function OrderStrip({ order }: { order: ThreadOrder }): ReactElement {
         tone={ORDER_TONES[order.status]}
         title={t('inbox.order', { number: order.number })}
         subtitle={[format.money(order.subtotal), tracking].filter(Boolean).join(' · ')}
-        action={<Pill label={t(`inbox.orderStatus.${order.status}`)} tone={ORDER_TONES[order.status]} />}
+        action={<Pill label={t(`orders.status.${order.status}`)} tone={ORDER_TONES[order.status]} />}
         onPress={() => open('Order', { id: order.id })}
       />
     </Column>
-  );
-}
-
-/** Leaves the thread as it marks it, since a thread on screen is being read. */
-export function MarkUnreadButton({
-  thread,
-  kind,
-  onMarked,
-}: {
-  thread: Thread;
-  kind: 'header' | 'plain';
-  onMarked(): void;
-}): ReactElement {
-  const { t } = useTranslation();
-  const markUnread = useAction(threadApi.markUnread, {
-    onSuccess(marked) {
-      onMarked();
-      holdThread(marked);
-    },
-  });
-  return (
-    <IconButton
-      kind={kind}
-      icon="mail-unread-outline"
-      label={t('inbox.markUnread')}
-      writes="anyone"
-      disabled={thread.lastSeq === 0}
-      onPress={() => markUnread.mutate({ params: { id: thread.id } })}
-    />
   );
 }
 

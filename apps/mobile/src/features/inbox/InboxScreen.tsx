@@ -79,7 +79,7 @@ export default function InboxScreen(): ReactElement {
       {desktop ? (
         <SplitView
           list={
-            <Column gap="none" grow style={{ paddingTop: space.sm }}>
+            <Column gap="none" grow style={{ paddingTop: space.md }}>
               {searchField}
               {list}
             </Column>

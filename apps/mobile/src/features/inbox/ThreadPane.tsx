@@ -3,7 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { Column, EmptyState, Loaded, Row, Text } from '@/components';
 import { radius, space } from '@/constants/theme';
 import { themedStyles } from '@/hooks/useTheme';
-import { Conversation, MarkUnreadButton } from './Conversation';
+import { Conversation } from './Conversation';
+import { MarkUnreadButton } from './MarkUnreadButton';
 import { useThread } from './useThread';
 
 function ChosenThread({ id, onClose }: { id: string; onClose(): void }): ReactElement {
@@ -45,7 +46,7 @@ export function ThreadPane({ id, onClose }: { id: string | undefined; onClose():
 
 export const usePaneStyles = themedStyles((theme) => ({
   pane: {
-    marginTop: space.sm,
+    marginTop: space.md,
     marginBottom: space.lg,
     backgroundColor: theme.card,
     borderRadius: radius.card,

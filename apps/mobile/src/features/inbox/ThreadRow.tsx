@@ -2,17 +2,13 @@ import { localDate, today } from '@seller-console/domain';
 import type { Thread } from '@seller-console/domain/inbox';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Badge, Card, Column, IconTile, Pill, Row, Text } from '@/components';
+import { Badge, Card, Column, Pill, Row, Text } from '@/components';
 import { space } from '@/constants/theme';
 import { useFormat } from '@/hooks/useFormat';
 import { useSeller } from '@/services/session-store';
+import { BuyerInitials } from './BuyerInitials';
 import { useDrafts, useUnsentReplies } from './stores';
 import { WaitingPill } from './WaitingPill';
-
-const LOOKS = {
-  message: { name: 'chatbubble-ellipses-outline', tone: 'green' },
-  enquiry: { name: 'help-circle-outline', tone: 'purple' },
-} as const;
 
 interface Props {
   thread: Thread;
@@ -45,7 +41,7 @@ export function ThreadRow({ thread, selected, searching, onPress }: Props): Reac
   return (
     <Card onPress={onPress} selected={selected} style={{ padding: space.md }}>
       <Row gap="md" align="flex-start">
-        <IconTile {...LOOKS[kind]} />
+        <BuyerInitials name={thread.buyerCompany} />
         <Column gap="xxs" grow>
           <Row>
             <Text variant="strong" numberOfLines={1} grow>

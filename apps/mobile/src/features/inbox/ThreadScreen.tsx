@@ -4,7 +4,8 @@ import { Column, Missing, Screen } from '@/components';
 import { space } from '@/constants/theme';
 import { useLayout } from '@/hooks/useLayout';
 import { open, useParams } from '@/services/navigation';
-import { Conversation, MarkUnreadButton } from './Conversation';
+import { Conversation } from './Conversation';
+import { MarkUnreadButton } from './MarkUnreadButton';
 import { usePaneStyles } from './ThreadPane';
 import { useThread } from './useThread';
 

@@ -7,12 +7,26 @@ import { MediaImage } from '@/features/media';
 import { useLayout } from '@/hooks/useLayout';
 import { themedStyles } from '@/hooks/useTheme';
 import { open } from '@/services/navigation';
-import { StockFigures } from './StockFigures';
+import { StockCells, StockFigures, StockHeadings } from './StockFigures';
 import { StockPill } from './StockPill';
 
 interface RowProps {
   item: InventoryItem;
   onAdjust(productId: string): void;
+}
+
+const ACTION = { width: 88, marginLeft: space.xl };
+
+export function InventoryHeadings(): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <Row aria-hidden gap="md" style={useStyles().headings}>
+      <Text variant="label" ink="muted" grow>
+        {t('products.columns.product')}
+      </Text>
+      <StockHeadings />
+    </Row>
+  );
 }
 
 export const InventoryRow = memo(function InventoryRow({ item, onAdjust }: RowProps): ReactElement {
@@ -28,7 +42,7 @@ export const InventoryRow = memo(function InventoryRow({ item, onAdjust }: RowPr
             <Text variant="strong" numberOfLines={2}>
               {item.name}
             </Text>
-            <Row wrap style={styles.tags}>
+            <Row wrap style={{ rowGap: space.xxs }}>
               <Text variant="caption" numberOfLines={1}>
                 {item.sku}
               </Text>
@@ -36,18 +50,14 @@ export const InventoryRow = memo(function InventoryRow({ item, onAdjust }: RowPr
             </Row>
           </Column>
         </Tappable>
-        {desktop && (
-          <Column grow>
-            <StockFigures item={item} />
-          </Column>
-        )}
+        {desktop && <StockCells item={item} />}
         <Button
           kind="outline"
           writes="owner"
           label={t('inventory.adjust')}
           aria-label={t('inventory.adjustProduct', { name: item.name })}
           onPress={() => onAdjust(item.id)}
-          style={!desktop && styles.narrow}
+          style={desktop ? styles.action : styles.narrow}
         />
       </Row>
       {!desktop && <Divider />}
@@ -60,5 +70,10 @@ const useStyles = themedStyles(() => ({
   card: { padding: space.md, gap: space.sm },
   product: { flex: 1, minWidth: 0, flexDirection: 'row', alignItems: 'center', gap: space.md },
   narrow: { paddingHorizontal: space.sm },
-  tags: { rowGap: space.xxs },
+  action: ACTION,
+  headings: {
+    paddingLeft: space.md,
+    paddingRight: 2 * space.md + ACTION.marginLeft + ACTION.width,
+    paddingBottom: space.sm,
+  },
 }));

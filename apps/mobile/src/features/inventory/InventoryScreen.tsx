@@ -6,10 +6,11 @@ import { List } from '@/components/List';
 import { SheetButtons } from '@/features/sheets';
 import { useApi, useApiList } from '@/hooks/useApi';
 import { useFormat } from '@/hooks/useFormat';
+import { useLayout } from '@/hooks/useLayout';
 import { useSearch } from '@/hooks/useSearch';
 import { open, useParams, useSetParams } from '@/services/navigation';
 import { AdjustStockSheet } from './AdjustStockSheet';
-import { InventoryRow } from './InventoryRow';
+import { InventoryHeadings, InventoryRow } from './InventoryRow';
 
 function NoRows({ searching, low }: { searching: boolean; low: boolean }): ReactElement {
   const { t } = useTranslation();
@@ -41,6 +42,7 @@ function NoRows({ searching, low }: { searching: boolean; low: boolean }): React
   return (
     <EmptyState
       icon="layers-outline"
+      tone="blue"
       title={t('inventory.empty.title')}
       hint={t('inventory.empty.hint')}
       action={add}
@@ -51,6 +53,7 @@ function NoRows({ searching, low }: { searching: boolean; low: boolean }): React
 export default function InventoryScreen(): ReactElement {
   const { t } = useTranslation();
   const { number } = useFormat();
+  const { desktop } = useLayout();
   const low = useParams<'Inventory'>().filter === 'low';
   const setParams = useSetParams<'Inventory'>();
   const [adjusting, setAdjusting] = useState<string | null>(null);
@@ -83,6 +86,7 @@ export default function InventoryScreen(): ReactElement {
       <List
         key={String(low)}
         source={list}
+        ListHeaderComponent={desktop && list.items.length > 0 ? InventoryHeadings : null}
         row={(item) => <InventoryRow item={item} onAdjust={setAdjusting} />}
         empty={<NoRows searching={q !== ''} low={low} />}
       />

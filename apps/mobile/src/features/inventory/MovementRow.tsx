@@ -11,7 +11,7 @@ const TILES: Record<MovementReason, { name: IconName; tone: ToneName }> = {
   restock: { name: 'add-circle-outline', tone: 'green' },
   correction: { name: 'create-outline', tone: 'amber' },
   order: { name: 'receipt-outline', tone: 'blue' },
-  return: { name: 'return-down-back-outline', tone: 'purple' },
+  return: { name: 'arrow-undo-outline', tone: 'purple' },
 };
 
 export function MovementRow({ movement }: { movement: StockMovement }): ReactElement {
@@ -28,9 +28,8 @@ export function MovementRow({ movement }: { movement: StockMovement }): ReactEle
             {orderNumber ? t('inventory.history.withOrder', { reason, number: orderNumber }) : reason}
           </Text>
           {note !== null && <Text>{note}</Text>}
-          <Text variant="caption">{format.dateTime(movement.at)}</Text>
-          <Text variant="caption" numberOfLines={1}>
-            {movement.actor}
+          <Text variant="caption" numberOfLines={2}>
+            {[format.dateTime(movement.at), movement.actor].filter(Boolean).join(' · ')}
           </Text>
         </Column>
         <Column gap="none" align="flex-end">

@@ -7,8 +7,7 @@ import {
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button, Card, Column, Divider, EmptyState, IconButton, Row, Screen, Text } from '@/components';
-import { List } from '@/components/List';
-import { space } from '@/constants/theme';
+import { SummaryAndList } from '@/components/SummaryAndList';
 import { MediaImage } from '@/features/media';
 import { useApi, useApiList } from '@/hooks/useApi';
 import { useFormat } from '@/hooks/useFormat';
@@ -24,7 +23,7 @@ function Summary({ position }: { position: StockPosition }): ReactElement {
   const { number } = useFormat();
   const { lowStockThreshold, recentlySold, toShip, onShelf } = position;
   return (
-    <Card style={{ marginBottom: space.md, marginTop: space.xs }}>
+    <Card>
       <Row gap="md">
         <MediaImage id={position.imageId} size={56} />
         <Column gap="xxs" grow>
@@ -89,9 +88,10 @@ export default function MovementsScreen(): ReactElement {
         )
       }
     >
-      <List
+      <SummaryAndList
         source={movements}
-        ListHeaderComponent={position && <Summary position={position} />}
+        listTitle={t('inventory.history.movements')}
+        summary={position && <Summary position={position} />}
         row={(movement) => <MovementRow movement={movement} />}
         empty={<EmptyState icon="time-outline" title={t('inventory.history.empty')} />}
       />

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import type { Ink } from '@/components/Text';
 import { useFormat } from '@/hooks/useFormat';
 
-const STOCK_FIGURES = ['inStock', 'ordered', 'daysLeft', 'reorder'] as const;
+export const STOCK_FIGURES = ['inStock', 'needed', 'daysLeft', 'reorder'] as const;
 
 export interface StockFigure {
   label: string;
@@ -23,7 +23,7 @@ export function useStockFigures(item: InventoryItem): StockFigure[] {
   const none = { value: t('inventory.none'), ink: 'muted' } as const;
   const figures: Record<(typeof STOCK_FIGURES)[number], Omit<StockFigure, 'label'>> = {
     inStock: { value: number(stock), ink: !onSale || !lowStock ? 'navy' : stock === 0 ? 'red' : 'amber' },
-    ordered: demand === 0 ? none : { value: number(demand), ink: demand > stock ? 'red' : 'strong' },
+    needed: demand === 0 ? none : { value: number(demand), ink: demand > stock ? 'red' : 'strong' },
     daysLeft:
       daysLeft === null
         ? none

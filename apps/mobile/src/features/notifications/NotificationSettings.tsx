@@ -15,7 +15,7 @@ export function NotificationSettings(): ReactElement {
   });
   const saving = change.isPending ? change.variables.body : undefined;
   return (
-    <Card title={t('notifications.title')} icon="notifications-outline" tone="orange">
+    <Card title={t('notifications.title')}>
       <PushPermissionNotice />
       <Loaded query={preferences}>
         {(saved) =>

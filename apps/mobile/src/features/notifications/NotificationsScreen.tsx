@@ -30,7 +30,7 @@ const LOOKS: Record<NotificationKind, { name: IconName; tone: ToneName }> = {
   message: { name: 'chatbubble-ellipses-outline', tone: 'green' },
   order: { name: 'receipt-outline', tone: 'blue' },
   low_stock: { name: 'alert-circle-outline', tone: 'amber' },
-  return: { name: 'return-down-back-outline', tone: 'red' },
+  return: { name: 'arrow-undo-outline', tone: 'red' },
   payout: { name: 'wallet-outline', tone: 'purple' },
 };
 
@@ -115,19 +115,17 @@ export default function NotificationsScreen(): ReactElement {
         />
       }
       toolbar={
-        <>
-          <PushPermissionNotice onlyToAsk />
-          <Chips
-            label={t('notifications.show')}
-            options={[{ value: undefined, label: t('notifications.all') }, ...kinds]}
-            value={kind}
-            onChange={setKind}
-          />
-        </>
+        <Chips
+          label={t('notifications.show')}
+          options={[{ value: undefined, label: t('notifications.all') }, ...kinds]}
+          value={kind}
+          onChange={setKind}
+        />
       }
     >
       <List
         source={notifications}
+        ListHeaderComponent={<PushPermissionNotice onlyToAsk />}
         row={(notification) => (
           <NotificationRow notification={notification} onPress={() => openNotification(notification)} />
         )}

@@ -1,7 +1,8 @@
 import { useEffect, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AppState } from 'react-native';
-import { Button, Notice } from '@/components';
+import { Box, Button, Notice } from '@/components';
+import { space } from '@/constants/theme';
 import { PushService, type PushPermission } from '@/services/push';
 import { toast } from '@/services/toast';
 
@@ -20,7 +21,7 @@ export function PushPermissionNotice({ onlyToAsk = false }: { onlyToAsk?: boolea
   if (!permission || (onlyToAsk && permission !== 'undecided')) return null;
 
   const allow = (): Promise<void> => PushService.register().then(setPermission, toast.error);
-  return (
+  const notice = (
     <Notice
       tone={TONES[permission]}
       icon={permission === 'granted' ? 'checkmark-circle-outline' : 'notifications-off-outline'}
@@ -32,4 +33,5 @@ export function PushPermissionNotice({ onlyToAsk = false }: { onlyToAsk?: boolea
       }
     />
   );
+  return onlyToAsk ? <Box style={{ marginBottom: space.sm }}>{notice}</Box> : notice;
 }

@@ -30,7 +30,7 @@ export function OfferCard({ offer }: { offer: Offer }): ReactElement {
         <IconTile name="pricetags-outline" tone={TONES[phase]} />
         <Column gap="none" grow>
           <Row wrap justify="space-between">
-            <Text variant="heading">{title}</Text>{' '}
+            <Text variant="heading">{title}</Text>
             <Pill label={t(`offers.phase.${phase}`)} tone={TONES[phase]} />
           </Row>
           <Text>{from}</Text>

@@ -1,16 +1,18 @@
 import { orderApi } from '@seller-console/domain/orders';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Platform } from 'react-native';
 import { Column, Screen, Segments, SplitView } from '@/components';
 import { space } from '@/constants/theme';
 import { useApi, useApiList } from '@/hooks/useApi';
 import { useLayout } from '@/hooks/useLayout';
-import { OrderPane } from './detail/OrderPane';
+import { IdlePane, OrderPane } from './detail/OrderPane';
 import { BatchBar } from './list/BatchBar';
 import { OrderList } from './list/OrderList';
 import { SearchBar } from './list/SearchBar';
 import { SEGMENTS, useOrderView } from './list/useOrderView';
 import { useSelection } from './list/useSelection';
+import { ShortcutsButton } from './ShortcutHelp';
 import { useOrderWork } from './useOrderWork';
 
 export default function OrdersScreen(): ReactElement {
@@ -60,7 +62,8 @@ export default function OrdersScreen(): ReactElement {
       level="tab"
       icon="receipt-outline"
       title={t('orders.title')}
-      subtitle={desktop ? t('orders.keys') : t('orders.subtitle')}
+      subtitle={t('orders.subtitle')}
+      actions={desktop && Platform.OS === 'web' && <ShortcutsButton />}
       overlap={
         <Segments
           label={t('orders.segments')}
@@ -74,7 +77,13 @@ export default function OrdersScreen(): ReactElement {
       {desktop ? (
         <SplitView
           list={orders}
-          detail={view.openId ? <OrderPane key={view.openId} id={view.openId} work={work} /> : null}
+          detail={
+            view.openId ? (
+              <OrderPane key={view.openId} id={view.openId} work={work} />
+            ) : (
+              list.data && list.items.length === 0 && <IdlePane />
+            )
+          }
         />
       ) : (
         orders

@@ -6,6 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { Button, Chips, Column, Sheet, TextField } from '@/components';
 import { Bound, showRefusal } from '@/components/fields/Bound';
 import { useAction } from '@/hooks/useAction';
+import { useSeller } from '@/services/session-store';
 import { toast } from '@/services/toast';
 import { LabelScanner } from './LabelScanner';
 
@@ -17,18 +18,26 @@ export interface OrderSheetProps {
 
 const CARRIERS = ['DHL', 'UPS', 'FedEx', 'DPD'].map((name) => ({ value: name, label: name }));
 
+/** Each seller's latest carrier. Most send everything with one, so it is filled in for the next order. */
+const lastCarriers = new Map<string, string>();
+
 /** Ships an order, or corrects the tracking of one that has shipped. */
 export function ShipSheet({ order, visible, onClose }: OrderSheetProps): ReactElement {
   const { t } = useTranslation();
   const { number } = order;
+  const sellerId = useSeller().id;
   const correcting = order.trackingNo !== null;
   const form = useForm({
     resolver: zodResolver(shipment),
-    defaultValues: { trackingNo: order.trackingNo ?? '', carrier: order.carrier ?? '' },
+    defaultValues: {
+      trackingNo: order.trackingNo ?? '',
+      carrier: (correcting ? order.carrier : lastCarriers.get(sellerId)) ?? '',
+    },
   });
   const ship = useAction(correcting ? orderApi.correctTracking : orderApi.ship, {
     onError: (error) => showRefusal(form, error),
-    onSuccess() {
+    onSuccess({ carrier }) {
+      if (!correcting) lastCarriers.set(sellerId, carrier ?? '');
       toast.success(correcting ? t('orders.ship.corrected') : t('orders.ship.done', { number }));
       onClose();
     },

@@ -47,9 +47,11 @@ export function NextPayoutCard({ summary }: { summary: PaymentsSummary }): React
           {hint}
         </Text>
       )}
-      <Text variant="caption" ink="onHeaderMuted">
-        {account ? t('payments.next.account', { account }) : t('payments.next.noAccount')}
-      </Text>
+      {account !== null && (
+        <Text variant="caption" ink="onHeaderMuted">
+          {t('payments.next.account', { account })}
+        </Text>
+      )}
     </LinearGradient>
   );
   return payoutId ? <Tappable onPress={() => open('Payout', { id: payoutId })}>{card}</Tappable> : card;

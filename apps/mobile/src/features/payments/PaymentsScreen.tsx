@@ -3,15 +3,16 @@ import type { PaymentsSummary, Payout } from '@seller-console/domain/payments';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button, Card, EmptyState, Figure, LinkRow, Missing, Pill, Row, Screen } from '@/components';
+import { SummaryAndList } from '@/components/SummaryAndList';
 import { useApi, useApiList } from '@/hooks/useApi';
 import { useFormat } from '@/hooks/useFormat';
 import { useLayout } from '@/hooks/useLayout';
 import { open } from '@/services/navigation';
 import { BalanceBridge } from './BalanceBridge';
+import { MissingAccount } from './MissingAccount';
 import { MoneyRow } from './MoneyRow';
 import { NextPayoutCard } from './NextPayoutCard';
 import { PAYOUT_LOOKS } from './payout-looks';
-import { SummaryAndList } from './SummaryAndList';
 
 const FIGURES = [
   { name: 'balance', icon: 'wallet-outline', tone: 'orange' },
@@ -32,6 +33,7 @@ function HeadFigures({ summary }: { summary: PaymentsSummary }): ReactElement {
           value={format.money(summary[name])}
           icon={wide ? icon : undefined}
           tone={tone}
+          style={desktop ? { flexBasis: 0 } : { minWidth: '48%' }}
         />
       ))}
     </Row>
@@ -102,6 +104,7 @@ export default function PaymentsScreen(): ReactElement {
           summary={
             <>
               <NextPayoutCard summary={summary} />
+              <MissingAccount />
               <OverdueLink />
               <BalanceBridge summary={summary} />
             </>

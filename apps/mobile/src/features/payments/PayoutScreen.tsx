@@ -2,13 +2,13 @@ import { payoutApi, type Payout, type PayoutLine } from '@seller-console/domain/
 import { useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Card, Divider, Missing, Notice, Pill, Screen, Text } from '@/components';
+import { SummaryAndList } from '@/components/SummaryAndList';
 import { useApi, useApiList } from '@/hooks/useApi';
 import { useFormat } from '@/hooks/useFormat';
 import { open, useParams } from '@/services/navigation';
 import { MoneyRow } from './MoneyRow';
 import { PAYOUT_LOOKS } from './payout-looks';
 import { Step } from './Step';
-import { SummaryAndList } from './SummaryAndList';
 
 function Outcome({ payout }: { payout: Payout }): ReactElement {
   const { status, failureReason, paidAt, scheduledFor } = payout;

@@ -3,7 +3,7 @@ import type { StatementRange } from '@seller-console/domain/payments';
 import { periodStart } from '@seller-console/domain/statistics';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Card, Chips, Column, DateField, Row } from '@/components';
+import { Card, Column, DateField, Row, Segments } from '@/components';
 import { useSeller } from '@/services/session-store';
 
 const PRESETS = ['thisMonth', 'lastMonth', 'thisYear', 'lastYear'] as const;
@@ -33,9 +33,8 @@ export function StatementDays({ range, errors, onChange }: StatementDaysProps): 
     return from === range.from && to === range.to;
   };
   return (
-    <Card>
-      <Chips
-        wrap
+    <>
+      <Segments
         label={t('payments.statement.period')}
         options={PRESETS.map((value) => ({ value, label: t(`payments.statement.${value}`) }))}
         value={[pressed, ...PRESETS].find(matches)}
@@ -44,18 +43,20 @@ export function StatementDays({ range, errors, onChange }: StatementDaysProps): 
           onChange(presetRange(preset, timeZone));
         }}
       />
-      <Row wrap align="flex-start">
-        {(['from', 'to'] as const).map((end) => (
-          <Column key={end} style={{ flexGrow: 1, flexBasis: 156 }}>
-            <DateField
-              label={t(`payments.statement.${end}`)}
-              value={range[end]}
-              error={errors[end]}
-              onChange={(date) => onChange({ ...range, [end]: date })}
-            />
-          </Column>
-        ))}
-      </Row>
-    </Card>
+      <Card>
+        <Row wrap align="flex-start">
+          {(['from', 'to'] as const).map((end) => (
+            <Column key={end} style={{ flexGrow: 1, flexBasis: 156 }}>
+              <DateField
+                label={t(`payments.statement.${end}`)}
+                value={range[end]}
+                error={errors[end]}
+                onChange={(date) => onChange({ ...range, [end]: date })}
+              />
+            </Column>
+          ))}
+        </Row>
+      </Card>
+    </>
   );
 }

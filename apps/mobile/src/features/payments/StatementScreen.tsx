@@ -4,6 +4,7 @@ import type { LedgerKind, Statement, StatementLine } from '@seller-console/domai
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button, Card, Divider, EmptyState, Screen, Text, type IconName } from '@/components';
+import { SummaryAndList } from '@/components/SummaryAndList';
 import type { ToneName } from '@/constants/theme';
 import { useApi, useApiList } from '@/hooks/useApi';
 import { useFormat } from '@/hooks/useFormat';
@@ -15,11 +16,10 @@ import { MoneyRow } from './MoneyRow';
 import { describeOrder, exportStatement, printStatement } from './statement-documents';
 import { presetRange, StatementDays } from './StatementDays';
 import { Step } from './Step';
-import { SummaryAndList } from './SummaryAndList';
 
 const KIND_LOOKS: Record<LedgerKind, { icon: IconName; tone: ToneName }> = {
   delivery: { icon: 'cube-outline', tone: 'green' },
-  refund: { icon: 'return-down-back-outline', tone: 'orange' },
+  refund: { icon: 'arrow-undo-outline', tone: 'orange' },
   payout: { icon: 'business-outline', tone: 'navy' },
   payout_reversal: { icon: 'alert-circle-outline', tone: 'red' },
 };

@@ -6,6 +6,8 @@ import {
   AmountField,
   Card,
   Column,
+  Divider,
+  IconTile,
   LinkRow,
   QuantityField,
   Row,
@@ -14,7 +16,6 @@ import {
   TextField,
 } from '@/components';
 import { Bound } from '@/components/fields/Bound';
-import { space } from '@/constants/theme';
 import { FeaturedToggle } from '@/features/featuring';
 import { PhotoField } from '@/features/media';
 import { useApi } from '@/hooks/useApi';
@@ -29,6 +30,9 @@ interface CardProps {
   readOnly: boolean;
 }
 
+/** On a small phone the SKU and the category get a line each. */
+const readable = { minWidth: 136 };
+
 export function DetailsCard({ control, readOnly }: CardProps): ReactElement {
   const { t } = useTranslation();
   const categories = useApi(categoryApi.list, {}).data?.items ?? [];
@@ -38,28 +42,30 @@ export function DetailsCard({ control, readOnly }: CardProps): ReactElement {
       <Bound control={control} name="name">
         {(field) => <TextField label={t('products.editor.name')} readOnly={readOnly} {...field} />}
       </Bound>
-      <Row gap="md" align="flex-start">
+      <Row wrap gap="md" align="flex-start">
         <Bound control={control} name="sku">
           {(field) => (
-            <TextField
-              grow
-              label={t('products.editor.sku')}
-              autoCapitalize="none"
-              autoCorrect={false}
-              readOnly={readOnly}
-              {...field}
-            />
+            <Column grow style={readable}>
+              <TextField
+                label={t('products.editor.sku')}
+                autoCapitalize="none"
+                autoCorrect={false}
+                readOnly={readOnly}
+                {...field}
+              />
+            </Column>
           )}
         </Bound>
         <Bound control={control} name="categoryId">
           {(field) => (
-            <SelectField
-              grow
-              label={t('products.editor.category')}
-              options={options}
-              disabled={readOnly}
-              {...field}
-            />
+            <Column grow style={readable}>
+              <SelectField
+                label={t('products.editor.category')}
+                options={options}
+                disabled={readOnly}
+                {...field}
+              />
+            </Column>
           )}
         </Bound>
       </Row>
@@ -144,15 +150,17 @@ export function SellingCard({ product }: { product: Product }): ReactElement {
   const { t } = useTranslation();
   const productId = product.id;
   return (
-    <Card style={{ gap: space.xs }}>
+    <Card>
       <Row>
         <StatusPill status={product.status} />
         <Text variant="caption" grow>
           {t(`products.editor.statusHint.${product.status}`)}
         </Text>
       </Row>
+      <Divider />
       {product.status === 'active' && (
-        <Row>
+        <Row gap="md">
+          <IconTile name="star-outline" tone="amber" />
           <Column gap="none" grow>
             <Text variant="strong">{t('products.editor.featured')}</Text>
             <Text variant="caption">{t('products.editor.featuredHint')}</Text>
@@ -161,11 +169,19 @@ export function SellingCard({ product }: { product: Product }): ReactElement {
         </Row>
       )}
       <LinkRow
+        icon="pricetags-outline"
+        tone="orange"
         title={t('offers.title')}
         subtitle={t('products.editor.offersHint')}
         onPress={() => open('Offers', { productId })}
       />
-      <LinkRow title={t('products.editor.history')} onPress={() => open('Movements', { productId })} />
+      <LinkRow
+        icon="layers-outline"
+        tone="blue"
+        title={t('products.editor.history')}
+        subtitle={t('products.editor.historyHint')}
+        onPress={() => open('Movements', { productId })}
+      />
     </Card>
   );
 }

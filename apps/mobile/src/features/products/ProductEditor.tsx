@@ -2,8 +2,9 @@ import { Refusal } from '@seller-console/domain';
 import { productAllows, productApi, type Product } from '@seller-console/domain/products';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button, Column, Notice, Row, Screen } from '@/components';
+import { Button, Column, Notice, Screen } from '@/components';
 import { showRefusal } from '@/components/fields/Bound';
+import { SideBySide } from '@/components/SideBySide';
 import { useAction } from '@/hooks/useAction';
 import { keyOf } from '@/hooks/useApi';
 import { useLayout } from '@/hooks/useLayout';
@@ -92,12 +93,7 @@ export function ProductEditor({ product }: { product?: Product }): ReactElement 
       footer={footer}
     >
       {fields.readOnly && <Notice tone="blue" message={t('products.editor.ownerOnly')} />}
-      {/* One tree at every width, so that turning a tablet loses no upload. */}
-      <Row
-        gap="md"
-        align={desktop ? 'flex-start' : 'stretch'}
-        style={!desktop && { flexDirection: 'column' }}
-      >
+      <SideBySide>
         <Column grow={desktop}>
           <DetailsCard {...fields} />
           <PricingCard {...fields} stockDelta={stockDelta} stockNow={product?.stock ?? 0} />
@@ -106,7 +102,7 @@ export function ProductEditor({ product }: { product?: Product }): ReactElement 
           <PhotosCard control={form.control} onBusyChange={setUploading} />
           {product && <SellingCard product={product} />}
         </Column>
-      </Row>
+      </SideBySide>
     </Screen>
   );
 }

@@ -5,6 +5,7 @@ import { Button, Loaded, SearchField, Sheet, Tappable, Text } from '@/components
 import { PictureLine } from '@/features/media';
 import { useApiList } from '@/hooks/useApi';
 import { useFormat } from '@/hooks/useFormat';
+import { useLayout } from '@/hooks/useLayout';
 import { useSearch } from '@/hooks/useSearch';
 
 interface PickerProps {
@@ -13,14 +14,17 @@ interface PickerProps {
   status?: ProductStatus;
   /** False offers only products that are not featured. */
   featured?: boolean;
+  /** Shown when there is nothing to pick. */
+  none: string;
   /** The caller closes the picker. */
   onPick(product: Product): void;
   onClose(): void;
 }
 
-function Matches({ status, featured, onPick }: PickerProps): ReactElement {
+function Matches({ status, featured, none, onPick }: PickerProps): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
+  const { desktop } = useLayout();
   const { q, field: search } = useSearch();
   const products = useApiList(
     productApi.list,
@@ -42,13 +46,13 @@ function Matches({ status, featured, onPick }: PickerProps): ReactElement {
   );
   return (
     <>
-      <SearchField label={t('products.search')} {...search} />
+      <SearchField label={t('products.search')} autoFocus={desktop} {...search} />
       <Loaded query={products}>
         {() =>
           products.items.length > 0 ? (
             products.items.map(choice)
           ) : (
-            <Text ink="muted">{t('common.noMatches')}</Text>
+            <Text ink="muted">{q ? t('common.noMatches') : none}</Text>
           )
         }
       </Loaded>

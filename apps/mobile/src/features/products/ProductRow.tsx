@@ -35,7 +35,7 @@ function StackedFacts({ product }: RowProps): ReactElement {
             <StatusPill status={product.status} />
           </View>
         </Row>
-        <Row wrap style={useStyles().tight}>
+        <Row wrap style={{ rowGap: 0 }}>
           <Text variant="heading" ink="navy">
             {useFormat().money(product.unitPrice)}
           </Text>
@@ -119,7 +119,7 @@ const useStyles = themedStyles(() => ({
   facts: { flex: 1, minWidth: 0, paddingVertical: 10, paddingLeft: space.md },
   control: { width: CONTROL_WIDTH, paddingRight: space.xs },
   shrinks: { flexShrink: 1 },
-  tight: { rowGap: 0 },
+
   headings: { paddingLeft: space.md, paddingRight: CONTROL_WIDTH, paddingBottom: space.sm },
   product: { flex: 6, minWidth: 0 },
   category: { flex: 2 },

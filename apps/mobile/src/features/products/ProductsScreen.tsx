@@ -1,79 +1,17 @@
 import { categoryApi, productApi, type Product } from '@seller-console/domain/products';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button, Checkbox, Chips, EmptyState, IconButton, Row, Screen, SearchField } from '@/components';
+import { Button, Checkbox, Chips, Row, Screen, SearchField } from '@/components';
 import { List } from '@/components/List';
-import { FeaturedToggle, useFeatureProducts } from '@/features/featuring';
+import { FeaturedToggle } from '@/features/featuring';
 import { useApi, useApiList } from '@/hooks/useApi';
 import { useLayout } from '@/hooks/useLayout';
 import { useSearch } from '@/hooks/useSearch';
 import { open, useParams, useSetParams } from '@/services/navigation';
 import { countFor, filterNamed, FILTERS, queryFor, type Filter } from './filters';
+import { HeaderActions, NoProducts, Shortcuts } from './ProductLinks';
 import { ColumnHeadings, ProductRow } from './ProductRow';
-
-const addProduct = (): void => open('ProductEditor', { id: 'new' });
-const canFeature = (product: Product): boolean => product.status === 'active' && !product.featured;
-
-function HeaderActions(): ReactElement {
-  const { t } = useTranslation();
-  const add = {
-    kind: 'accent',
-    icon: 'add',
-    label: t('products.add'),
-    writes: 'owner',
-    onPress: addProduct,
-  } as const;
-  return useLayout().wide ? <Button {...add} /> : <IconButton {...add} />;
-}
-
-function Shortcuts(): ReactElement {
-  const { t } = useTranslation();
-  const { desktop } = useLayout();
-  const link = { kind: 'plain', style: { paddingHorizontal: 0 } } as const;
-  return (
-    <Row wrap gap={desktop ? 'lg' : 'xs'} justify="space-around">
-      <Button
-        {...link}
-        icon="star-outline"
-        label={t('common.nav.Featured')}
-        onPress={() => open('Featured')}
-      />
-      <Button
-        {...link}
-        icon="layers-outline"
-        label={t('common.nav.Inventory')}
-        onPress={() => open('Inventory')}
-      />
-      <Button
-        {...link}
-        icon="cloud-upload-outline"
-        label={t('products.import')}
-        writes="owner"
-        onPress={() => open('ImportSheet')}
-      />
-    </Row>
-  );
-}
-
-function NoProducts({ onShowAll }: { onShowAll?(): void }): ReactElement {
-  const { t } = useTranslation();
-  return onShowAll ? (
-    <EmptyState
-      icon="search-outline"
-      title={t('products.empty.none')}
-      hint={t('products.empty.noneHint')}
-      action={<Button kind="outline" label={t('products.empty.showAll')} onPress={onShowAll} />}
-    />
-  ) : (
-    <EmptyState
-      icon="cube-outline"
-      tone="purple"
-      title={t('products.empty.first')}
-      hint={t('products.empty.firstHint')}
-      action={<Button icon="add" label={t('products.editor.new')} writes="owner" onPress={addProduct} />}
-    />
-  );
-}
+import { FeatureButtons, PublishButtons } from './SelectionButtons';
 
 export default function ProductsScreen(): ReactElement {
   const { t } = useTranslation();
@@ -84,9 +22,15 @@ export default function ProductsScreen(): ReactElement {
   const products = useApiList(productApi.list, { query: { q, ...queryFor(filter) } }, { keepPrevious: true });
   const counts = useApi(productApi.counts, {}).data;
   const categories = useApi(categoryApi.list, {}).data?.items;
-  const feature = useFeatureProducts();
+  // Drafts are selected to be published, and any other list to be featured.
+  const publishing = filter === 'draft';
   /** In the order chosen, which becomes their order on the shelf. Null while not selecting. */
   const [chosen, setChosen] = useState<string[] | null>(null);
+  const [chosenToPublish, setChosenToPublish] = useState(publishing);
+  if (chosenToPublish !== publishing) {
+    setChosenToPublish(publishing);
+    setChosen(null);
+  }
 
   const setFilter = (next: Filter): void => setParams({ filter: next === 'all' ? undefined : next });
   function showAll(): void {
@@ -96,7 +40,10 @@ export default function ProductsScreen(): ReactElement {
 
   function row(product: Product): ReactElement {
     const selected = chosen?.includes(product.id) ?? false;
-    const selectable = chosen !== null && (selected || canFeature(product));
+    const qualifies = publishing
+      ? product.status === 'draft'
+      : product.status === 'active' && !product.featured;
+    const selectable = chosen !== null && (selected || qualifies);
     const flip = (): void =>
       setChosen(
         (ids) => (selected ? ids?.filter((id) => id !== product.id) : ids?.concat(product.id)) ?? null,
@@ -104,7 +51,7 @@ export default function ProductsScreen(): ReactElement {
     const control = selectable ? (
       <Checkbox label={t('products.select.one', { name: product.name })} value={selected} onChange={flip} />
     ) : (
-      product.status !== 'archived' && <FeaturedToggle product={product} />
+      product.status === 'active' && <FeaturedToggle product={product} />
     );
     return (
       <ProductRow
@@ -126,8 +73,9 @@ export default function ProductsScreen(): ReactElement {
   const toolbar = (
     <>
       <Row>
-        <SearchField grow label={t('products.search')} {...search} />
-        {chosen === null && Boolean(counts?.active) && (
+        <SearchField grow label={t('products.search')} placeholder={t('products.searchBy')} {...search} />
+        {chosen && <Button kind="outline" label={t('common.cancel')} onPress={() => setChosen(null)} />}
+        {!chosen && Boolean(publishing ? counts?.draft : counts?.active) && (
           <Button
             kind="outline"
             label={t('products.select.start')}
@@ -135,34 +83,26 @@ export default function ProductsScreen(): ReactElement {
             onPress={() => setChosen([])}
           />
         )}
-        {desktop && <Shortcuts />}
       </Row>
       <Chips label={t('products.filters')} options={options} value={filter} onChange={setFilter} />
     </>
   );
-  const selectionBar = chosen && (
-    <>
-      <Button kind="outline" label={t('common.cancel')} onPress={() => setChosen(null)} />
-      <Button
-        grow={!desktop}
-        icon="star"
-        label={t('products.select.feature', { count: chosen.length })}
-        writes="owner"
-        disabled={chosen.length === 0}
-        onPress={() => {
-          feature(chosen);
-          setChosen(null);
-        }}
-      />
-    </>
-  );
+  const selectionBar =
+    chosen &&
+    (publishing ? (
+      <PublishButtons chosen={chosen} onChoose={setChosen} q={q} />
+    ) : (
+      <FeatureButtons chosen={chosen} onChoose={setChosen} />
+    ));
   const listHeader = desktop ? products.items.length > 0 && <ColumnHeadings /> : <Shortcuts />;
 
   return (
     <Screen
       title={t('products.title')}
       subtitle={
-        chosen ? t('products.select.hint') : counts && t('products.count', { count: countFor('all', counts) })
+        chosen
+          ? t(publishing ? 'products.select.publishHint' : 'products.select.hint')
+          : counts && t('products.count', { count: countFor('all', counts) })
       }
       level="tab"
       icon="cube-outline"

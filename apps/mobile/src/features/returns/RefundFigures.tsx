@@ -12,13 +12,15 @@ export function CapBreakdown({ item }: { item: ReturnDetail }): ReactElement {
   const { basis, value, fee, earlier } = item.cap;
   const less = (label: string, amount: string): ReactElement | false =>
     toMinor(amount, item.currency) > 0 && <Fact label={label} value={deduction(amount)} />;
+  const max = <Fact total label={t('returns.cap.max')} value={money(item.maxRefund)} />;
+  if (basis === 'return' && value === item.maxRefund) return max;
   return (
     <Column gap="sm">
       <Fact label={t(`returns.cap.${basis}`)} value={money(value)} />
       {less(t('returns.cap.fee', { percent: number(Number(item.restockingFeePct)) }), fee)}
       {less(t('returns.cap.earlier'), earlier)}
       <Divider />
-      <Fact total label={t('returns.cap.max')} value={money(item.maxRefund)} />
+      {max}
     </Column>
   );
 }

@@ -10,11 +10,12 @@ import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import * as z from 'zod';
-import { AmountField, Button, Card, Loaded, Notice, QuantityField, Screen, Toggle } from '@/components';
+import { AmountField, Button, Card, Missing, Notice, QuantityField, Screen, Toggle } from '@/components';
 import { Bound, showRefusal } from '@/components/fields/Bound';
 import { useAction } from '@/hooks/useAction';
 import { useApi } from '@/hooks/useApi';
 import { useFormat } from '@/hooks/useFormat';
+import { useLayout } from '@/hooks/useLayout';
 import { useUnsavedChanges } from '@/hooks/useUnsavedChanges';
 import { useIsOwner } from '@/hooks/usePermissions';
 import { useSeller } from '@/services/session-store';
@@ -43,6 +44,7 @@ function SettingsForm({ settings }: { settings: RefundSettings }): ReactElement 
   const { t } = useTranslation();
   const { money } = useFormat();
   const { currency } = useSeller();
+  const { wide } = useLayout();
   const owner = useIsOwner();
   const form = useForm({
     resolver: zodResolver(settingsForm),
@@ -70,8 +72,18 @@ function SettingsForm({ settings }: { settings: RefundSettings }): ReactElement 
     return t('returns.settings.example', { value: money('100'), max: money(formatAmount(max, currency)) });
   }
 
+  const footer = (
+    <Button
+      grow={!wide}
+      writes="owner"
+      label={t('common.save')}
+      disabled={!form.formState.isDirty}
+      busy={update.isPending}
+      onPress={save}
+    />
+  );
   return (
-    <>
+    <Screen title={t('returns.settings.title')} body="form" footer={footer}>
       {!owner && <Notice message={t('returns.settings.ownerOnly')} />}
       <Card title={t('returns.settings.returns')} icon="arrow-undo-outline" tone="red">
         <Bound control={form.control} name="returnWindowDays">
@@ -120,17 +132,17 @@ function SettingsForm({ settings }: { settings: RefundSettings }): ReactElement 
           </Bound>
         )}
       </Card>
-      <Button writes="owner" label={t('common.save')} busy={update.isPending} onPress={save} />
-    </>
+    </Screen>
   );
 }
 
 export default function RefundSettingsScreen(): ReactElement {
   const { t } = useTranslation();
   const settings = useApi(refundSettingsApi.get, {});
+  if (settings.data) return <SettingsForm settings={settings.data} />;
   return (
     <Screen title={t('returns.settings.title')} body="form">
-      <Loaded query={settings}>{(data) => <SettingsForm settings={data} />}</Loaded>
+      <Missing query={settings} />
     </Screen>
   );
 }

@@ -54,13 +54,21 @@ export function RefundSheet({ item, onClose }: { item: ReturnDetail; onClose(): 
           {(field) => (
             <AmountField
               selectTextOnFocus
+              onSubmitEditing={() => review()}
               label={t('returns.refund.amount', { currency: item.currency })}
               {...field}
             />
           )}
         </Bound>
         <Bound control={form.control} name="note">
-          {(field) => <TextField label={t('returns.refund.note')} {...field} value={field.value ?? ''} />}
+          {(field) => (
+            <TextField
+              label={t('returns.refund.note')}
+              onSubmitEditing={() => review()}
+              {...field}
+              value={field.value ?? ''}
+            />
+          )}
         </Bound>
       </>,
     );

@@ -1,10 +1,11 @@
 import { isWaiting, type ReturnSummary } from '@seller-console/domain/returns';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Card, Checkbox, Divider, Icon, Row, Text } from '@/components';
+import { Card, Checkbox, Column, Divider, Row, Text } from '@/components';
 import { space } from '@/constants/theme';
 import { PictureLine } from '@/features/media';
 import { useFormat } from '@/hooks/useFormat';
+import { useLayout } from '@/hooks/useLayout';
 import { open } from '@/services/navigation';
 import { ReturnPill } from './ReturnLines';
 
@@ -19,14 +20,74 @@ const compact = { flex: 1, padding: space.md, gap: space.sm };
 export function ReturnRow({ item, selection }: ReturnRowProps): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
-  const age = isWaiting(item.status)
+  const { desktop } = useLayout();
+  const { number, status, nextStep, buyerCompany } = item;
+  const age = isWaiting(status)
     ? t('returns.list.waiting', { time: format.since(item.createdAt) })
     : format.date(item.createdAt);
+  const goods = (
+    <PictureLine
+      imageId={item.photoIds[0] ?? item.productImageId}
+      title={t('returns.goods', { qty: format.number(item.qty), name: item.productName })}
+      caption={item.reason}
+      style={desktop && { flex: 5 }}
+    />
+  );
+  const value = (
+    <Text variant="heading" ink="navy" align="right" style={desktop && { minWidth: 104 }}>
+      {format.money(item.value)}
+    </Text>
+  );
+  const step = (
+    <Text variant="label" ink={nextStep === 'none' ? 'muted' : 'link'}>
+      {nextStep === 'none'
+        ? t('returns.orderNamed', { number: item.orderNumber })
+        : t(`returns.step.${nextStep}`)}
+    </Text>
+  );
+  const facts = desktop ? (
+    <Row gap="lg">
+      <Column gap="none" style={{ width: 104 }}>
+        <Text variant="heading">{number}</Text>
+        <Text variant="caption">{age}</Text>
+      </Column>
+      {goods}
+      <Text numberOfLines={2} style={{ flex: 2 }}>
+        {buyerCompany}
+      </Text>
+      {value}
+      <Column gap="xs" align="flex-end" style={{ width: 148 }}>
+        <ReturnPill status={status} />
+        {step}
+      </Column>
+    </Row>
+  ) : (
+    <>
+      <Row wrap style={{ rowGap: 0 }}>
+        <Text variant="heading">{number}</Text>
+        <Row grow style={{ minWidth: 84 }}>
+          <ReturnPill status={status} />
+        </Row>
+        {value}
+      </Row>
+      {goods}
+      <Divider />
+      <Row>
+        <Column gap="none" grow>
+          <Text variant="caption" ink="body" numberOfLines={1}>
+            {buyerCompany}
+          </Text>
+          <Text variant="caption">{age}</Text>
+        </Column>
+        {step}
+      </Row>
+    </>
+  );
   return (
     <Row gap="xs">
       {selection && (
         <Checkbox
-          label={t('returns.list.selectOne', { number: item.number })}
+          label={t('returns.list.selectOne', { number })}
           value={selection.selected}
           onChange={selection.toggle}
         />
@@ -36,34 +97,7 @@ export function ReturnRow({ item, selection }: ReturnRowProps): ReactElement {
         selected={selection?.selected}
         onPress={selection?.toggle ?? (() => open('Return', { id: item.id }))}
       >
-        <Row>
-          <Text variant="heading">{item.number}</Text>
-          <Text variant="caption" numberOfLines={1} grow>
-            {age}
-          </Text>
-          <ReturnPill status={item.status} />
-        </Row>
-        <PictureLine
-          imageId={item.photoIds[0] ?? item.productImageId}
-          title={t('returns.goods', { qty: format.number(item.qty), name: item.productName })}
-          caption={item.reason}
-        >
-          <Text variant="heading" ink="navy">
-            {format.money(item.value)}
-          </Text>
-        </PictureLine>
-        <Divider />
-        <Row>
-          <Icon name="business-outline" size={16} />
-          <Text variant="caption" numberOfLines={1} grow>
-            {item.buyerCompany}
-          </Text>
-          <Text variant="label" ink={item.nextStep === 'none' ? 'muted' : 'link'}>
-            {item.nextStep === 'none'
-              ? t('returns.orderNamed', { number: item.orderNumber })
-              : t(`returns.step.${item.nextStep}`)}
-          </Text>
-        </Row>
+        {facts}
       </Card>
     </Row>
   );

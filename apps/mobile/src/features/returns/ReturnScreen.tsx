@@ -8,9 +8,10 @@ import { useParams } from '@/services/navigation';
 import { ApproveSheet } from './ApproveSheet';
 import { EndSheet } from './EndSheet';
 import { HistoryCards } from './HistoryCards';
-import { hasActions, NextStepCard, ReturnActions, type ReturnAction } from './NextStep';
+import { NextStepCard } from './NextStep';
 import { ReceiveSheet } from './ReceiveSheet';
 import { RefundSheet } from './RefundSheet';
+import { actionsOf, ReturnActions, type ReturnAction } from './ReturnActions';
 import { ConditionCard, GoodsCard, MoneyCard, OrderCard } from './ReturnCards';
 import { ReturnTimeline } from './ReturnTimeline';
 
@@ -39,7 +40,7 @@ function ReturnView({ item }: { item: ReturnDetail }): ReactElement {
       title={t('returns.named', { number: item.number })}
       subtitle={item.buyerCompany}
       overlap={<NextStepCard item={item} />}
-      footer={hasActions(item) && <ReturnActions item={item} onAction={setAction} />}
+      footer={actionsOf(item).length > 0 && <ReturnActions item={item} onAction={setAction} />}
     >
       {desktop ? (
         <Row gap="md" align="flex-start">

@@ -19,7 +19,7 @@ export function ReturnTimeline({ entries }: { entries: ReturnTimelineEntry[] }):
   const { t } = useTranslation();
   const { money } = useFormat();
   return (
-    <Card title={t('returns.detail.timeline')} icon="time-outline">
+    <Card title={t('orders.detail.history')} icon="time-outline" tone="orange">
       {entries.map(({ event, amount, ...entry }, index) => (
         <TimelineEntry
           key={index}

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Button, EmptyState, IconButton, Row, Screen, SearchField, Segments } from '@/components';
 import { List } from '@/components/List';
 import { useApi, useApiList } from '@/hooks/useApi';
+import { useLayout } from '@/hooks/useLayout';
 import { useMinuteTick } from '@/hooks/useMinuteTick';
 import { useSearch } from '@/hooks/useSearch';
 import { open, useParams, useSetParams } from '@/services/navigation';
@@ -23,6 +24,8 @@ export default function ReturnsScreen(): ReactElement {
   const list = useApiList(returnApi.list, { query: { status, q } }, { keepPrevious: true });
   const counts = useApi(returnApi.counts, {}).data;
 
+  const { wide } = useLayout();
+  const SettingsButton = wide ? Button : IconButton;
   useMinuteTick();
   const [ticked, setTicked] = useState<string[] | null>(null);
   const [approving, setApproving] = useState(false);
@@ -54,6 +57,7 @@ export default function ReturnsScreen(): ReactElement {
   ) : (
     <EmptyState
       icon="arrow-undo-outline"
+      tone="red"
       title={t(`returns.list.empty.${segment}`)}
       hint={t('returns.list.emptyHint')}
     />
@@ -67,9 +71,9 @@ export default function ReturnsScreen(): ReactElement {
       icon="arrow-undo-outline"
       body="fill"
       actions={
-        <IconButton
+        <SettingsButton
           kind="header"
-          icon="options-outline"
+          icon="settings-outline"
           label={t('returns.settings.title')}
           onPress={() => open('RefundSettings')}
         />
@@ -103,8 +107,14 @@ export default function ReturnsScreen(): ReactElement {
       footer={
         selecting && (
           <>
-            <Button kind="outline" label={t('returns.list.selectAll')} onPress={() => select(waiting)} />
             <Button
+              grow={!wide}
+              kind="outline"
+              label={t('returns.list.selectAll')}
+              onPress={() => select(waiting)}
+            />
+            <Button
+              grow={!wide}
               writes="member"
               icon="checkmark"
               label={t('returns.list.approveSelected', { count: selected.length })}

@@ -101,11 +101,11 @@ describe('deciding', () => {
     const message = 'Return R1001 was already approved by desk@example.test.';
     const sent = serve(returnApi.end, refuse(409, { code: 'invalid_status', message }));
     await openReturn(testReturn());
-    await press('End');
     await press('End return');
+    await press('End this return');
     await shows('This is required.');
     await press('Used or opened', 'radio');
-    await press('End return');
+    await press('End this return');
     await shows(message);
     expect(sent).toMatchObject([{ body: { reason: 'The goods have been used or opened.' } }]);
     expect(screen.queryByText('End this return')).toBeNull();

@@ -1,14 +1,21 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { currentPassword, oneTimeCode, payoutAccountRef, sellerApi } from '@seller-console/domain/accounts';
+import {
+  currentPassword,
+  oneTimeCode,
+  payoutAccountRef,
+  sellerApi,
+  teamApi,
+} from '@seller-console/domain/accounts';
 import { useState, type ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import * as z from 'zod';
 import { Button, Fact, Sheet, TextField } from '@/components';
 import { Bound, showRefusal } from '@/components/fields/Bound';
-import { CodeField, CodeSender, PasswordField } from '@/features/accounts';
+import { CodeField, CodeSender, PasswordField, PasswordManagerForm } from '@/features/accounts';
 import { useAction } from '@/hooks/useAction';
-import { useSeller } from '@/services/session-store';
+import { useApi } from '@/hooks/useApi';
+import { useSeller, useSession } from '@/services/session-store';
 import { toast } from '@/services/toast';
 
 const schemaFor = (byCode: boolean) =>
@@ -18,13 +25,10 @@ const schemaFor = (byCode: boolean) =>
     code: byCode ? oneTimeCode : z.string(),
   });
 
-export function PayoutAccountSheet(props: {
-  email: string;
-  hasPassword: boolean;
-  onClose(): void;
-}): ReactElement {
-  const { email, hasPassword, onClose } = props;
+export function PayoutAccountSheet({ onClose }: { onClose(): void }): ReactElement {
   const { t } = useTranslation();
+  const email = useSession((session) => session.account?.email ?? '');
+  const hasPassword = useApi(teamApi.standing, {}).data?.hasPassword ?? true;
   const current = useSeller().payoutAccountRef;
   const [prefersCode, setPrefersCode] = useState(false);
   const byCode = prefersCode || !hasPassword;
@@ -67,12 +71,17 @@ export function PayoutAccountSheet(props: {
           </Bound>
         </CodeSender>
       ) : (
-        <Bound control={form.control} name="password">
-          {(field) => (
-            // As a current password, a browser would fill it in, and the field above with the e-mail address.
-            <PasswordField label={t('settings.payout.password')} autoComplete="new-password" {...field} />
-          )}
-        </Bound>
+        <PasswordManagerForm username={email} onSubmit={submit}>
+          <Bound control={form.control} name="password">
+            {(field) => (
+              <PasswordField
+                label={t('settings.payout.password')}
+                onSubmitEditing={() => void submit()}
+                {...field}
+              />
+            )}
+          </Bound>
+        </PasswordManagerForm>
       )}
       {hasPassword && (
         <Button

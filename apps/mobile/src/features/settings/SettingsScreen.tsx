@@ -16,10 +16,12 @@ import {
   Screen,
   Text,
 } from '@/components';
+import { SideBySide } from '@/components/SideBySide';
 import { AddressProofSheet } from '@/features/accounts';
 import { countUnsentReplies } from '@/features/inbox';
 import { NotificationSettings } from '@/features/notifications';
 import { useApi } from '@/hooks/useApi';
+import { useLayout } from '@/hooks/useLayout';
 import { useIsOwner } from '@/hooks/usePermissions';
 import { open } from '@/services/navigation';
 import { signOut } from '@/services/session';
@@ -71,8 +73,8 @@ function OwnerLinks({ onPayoutAccount }: { onPayoutAccount(): void }): ReactElem
       />
       <Divider />
       <LinkRow
-        icon="return-down-back-outline"
-        tone="orange"
+        icon="arrow-undo-outline"
+        tone="red"
         title={t('settings.refunds.title')}
         subtitle={t('settings.refunds.hint')}
         onPress={() => open('RefundSettings')}
@@ -107,6 +109,7 @@ function SignOutButton(): ReactElement {
 
 export default function SettingsScreen(): ReactElement {
   const { t } = useTranslation();
+  const { desktop } = useLayout();
   const owner = useIsOwner();
   const email = useSession((session) => session.account?.email ?? '');
   const standing = useApi(teamApi.standing, {}).data;
@@ -118,34 +121,38 @@ export default function SettingsScreen(): ReactElement {
       subtitle={t('settings.subtitle')}
       icon="settings-outline"
       level="section"
-      body="form"
+      body={desktop ? 'page' : 'form'}
     >
-      <BusinessCard />
-      {owner ? (
-        <OwnerLinks onPayoutAccount={() => setSheet('payout')} />
-      ) : (
-        <Notice tone="blue" message={t('settings.ownerOnly')} />
-      )}
-      <NotificationSettings />
-      <Card
-        title={t('settings.account')}
-        action={<Pill label={t(owner ? 'settings.role.owner' : 'settings.role.staff')} tone="navy" />}
-      >
-        <Text selectable>{email}</Text>
-        {standing?.addressProved === false && (
-          <LinkRow
-            icon="mail-unread-outline"
-            tone="amber"
-            title={t('accounts.proof.title')}
-            subtitle={t('settings.proofHint')}
-            onPress={() => setSheet('proof')}
-          />
-        )}
-        <SignOutButton />
-      </Card>
-      {sheet === 'payout' && (
-        <PayoutAccountSheet email={email} hasPassword={standing?.hasPassword ?? true} onClose={close} />
-      )}
+      <SideBySide>
+        <Column grow={desktop}>
+          <BusinessCard />
+          {owner ? (
+            <OwnerLinks onPayoutAccount={() => setSheet('payout')} />
+          ) : (
+            <Notice tone="blue" message={t('settings.ownerOnly')} />
+          )}
+        </Column>
+        <Column grow={desktop}>
+          <NotificationSettings />
+          <Card
+            title={t('settings.account')}
+            action={<Pill label={t(owner ? 'settings.role.owner' : 'settings.role.staff')} tone="navy" />}
+          >
+            <Text selectable>{email}</Text>
+            {standing?.addressProved === false && (
+              <LinkRow
+                icon="mail-unread-outline"
+                tone="amber"
+                title={t('accounts.proof.title')}
+                subtitle={t('settings.proofHint')}
+                onPress={() => setSheet('proof')}
+              />
+            )}
+            <SignOutButton />
+          </Card>
+        </Column>
+      </SideBySide>
+      {sheet === 'payout' && <PayoutAccountSheet onClose={close} />}
       {sheet === 'proof' && <AddressProofSheet email={email} onClose={close} />}
     </Screen>
   );

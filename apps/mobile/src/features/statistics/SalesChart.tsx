@@ -83,6 +83,13 @@ export function SalesChart({ periods, datePattern, selected, onSelect }: SalesCh
           <Path d={chart.salesArea} fill={theme.chart} fillOpacity={0.12} />
           <Line x1={dot.cx} x2={dot.cx} y1={PLOT.top} y2={PLOT.bottom} stroke={theme.controlBorder} />
           <Path {...stroke} d={chart.salesLine} stroke={theme.chart} />
+          <Path
+            {...stroke}
+            d={chart.runningLine}
+            stroke={theme.chart}
+            strokeOpacity={0.45}
+            strokeDasharray="0.1 6"
+          />
           {chart.forecastLine && (
             <Path
               {...stroke}

@@ -6,7 +6,7 @@ import {
   AfterPaint,
   Button,
   Card,
-  Column,
+  Fact,
   Figure,
   Loaded,
   Notice,
@@ -15,6 +15,7 @@ import {
   Segments,
   Text,
 } from '@/components';
+import { SideBySide } from '@/components/SideBySide';
 import { ProductPicker } from '@/features/products';
 import { useApi } from '@/hooks/useApi';
 import { useFormat } from '@/hooks/useFormat';
@@ -35,7 +36,20 @@ const FIGURES = [
 function Lifetime({ stats }: { stats: Statistics }): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
-  const { wide } = useLayout();
+  if (!useLayout().wide) {
+    return (
+      <Card onPress={() => open('Payments')}>
+        {FIGURES.map(({ name }) => (
+          <Fact
+            key={name}
+            label={t(`payments.${name}`)}
+            value={format.money(stats[name])}
+            total={name === 'balance'}
+          />
+        ))}
+      </Card>
+    );
+  }
   return (
     <Row wrap gap="md" align="stretch">
       {FIGURES.map(({ name, icon, tone }) => (
@@ -43,7 +57,7 @@ function Lifetime({ stats }: { stats: Statistics }): ReactElement {
           key={name}
           label={t(`payments.${name}`)}
           value={format.money(stats[name])}
-          icon={wide ? icon : undefined}
+          icon={icon}
           tone={tone}
           onPress={() => open('Payments')}
         />
@@ -60,9 +74,9 @@ function Breakdown({ stats }: { stats: Statistics }): ReactElement {
   const covered = (
     <Text variant="caption">{t(`statistics.window.${stats.period}`, { count: stats.series.length })}</Text>
   );
-  const Frame = desktop ? Row : Column;
+
   return (
-    <Frame gap="md" align={desktop ? 'flex-start' : 'stretch'}>
+    <SideBySide>
       <Card
         title={t('statistics.locations')}
         icon="earth-outline"
@@ -82,7 +96,7 @@ function Breakdown({ stats }: { stats: Statistics }): ReactElement {
       >
         <Ranking rows={stats.topCategories} />
       </Card>
-    </Frame>
+    </SideBySide>
   );
 }
 
@@ -155,6 +169,7 @@ export default function StatisticsScreen(): ReactElement {
       <ProductPicker
         visible={picking}
         title={t('statistics.productTrend')}
+        none={t('statistics.noProducts')}
         onPick={({ id }) => {
           setPicking(false);
           setParams({ productId: id });

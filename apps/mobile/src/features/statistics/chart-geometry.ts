@@ -29,7 +29,9 @@ export interface ChartGeometry {
   ticks: number[];
   /** The periods that there is room to name, counted back from the running one. */
   labelled: number[];
+  /** The finished periods. The running one is drawn apart, so that it does not read as a fall. */
   salesLine: string;
+  runningLine: string;
   salesArea: string;
   forecastLine: string | null;
 }
@@ -42,6 +44,7 @@ export function chartGeometry(periods: ChartPeriod[], width: number): ChartGeome
   const pointsOf = (figure: 'sales' | 'forecast'): [number, number][] =>
     periods.flatMap((period, index) => (period[figure] ? [[x(index), y(Number(period[figure]))]] : []));
   const [sales, forecast] = [pointsOf('sales'), pointsOf('forecast')];
+  const finished = sales.slice(0, -1);
   const every = Math.ceil(LABEL_WIDTH / Math.max(1, x(1) - x(0)));
   return {
     x,
@@ -49,9 +52,10 @@ export function chartGeometry(periods: ChartPeriod[], width: number): ChartGeome
     indexAt: (position) => Math.round(x.invert(position)),
     ticks: y.ticks(4),
     labelled: [...periods.keys()].filter((index) => (sales.length - 1 - index) % every === 0),
-    salesLine: line().curve(curveMonotoneX)(sales) ?? '',
-    salesArea: area().y0(PLOT.bottom).curve(curveMonotoneX)(sales) ?? '',
+    salesLine: line().curve(curveMonotoneX)(finished) ?? '',
+    runningLine: line()(sales.slice(-2)) ?? '',
+    salesArea: area().y0(PLOT.bottom).curve(curveMonotoneX)(finished) ?? '',
     // It sets out from the last finished period, since the running one is still short of its total.
-    forecastLine: forecast.length > 0 ? line()([...sales.slice(-2, -1), ...forecast]) : null,
+    forecastLine: forecast.length > 0 ? line()([...finished.slice(-1), ...forecast]) : null,
   };
 }

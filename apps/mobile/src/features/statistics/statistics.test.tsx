@@ -47,6 +47,7 @@ test("each period's figure can be read, the forecast's too, and places add up by
   const touch = { nativeEvent: { locationX: x(10) + 3 } };
   fireEvent(screen.getByLabelText(/Sales chart/), 'responderGrant', touch);
   expect(screen.root).toHaveTextContent(/\$200\.00February 2026/);
+  await screen.findByText('Brazil');
   expect(screen.root).toHaveTextContent(/Brazil\$350\.00France\$250\.00/);
 });
 

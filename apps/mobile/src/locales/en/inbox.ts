@@ -1,6 +1,6 @@
 export const inbox = {
   title: 'Inbox',
-  subtitle: 'Messages and enquiries',
+  subtitle: 'Talk with buyers',
   search: 'Search the inbox',
   show: 'Show',
   filters: { all: 'All', unread: 'Unread', needs_reply: 'Needs reply', enquiries: 'Enquiries' },
@@ -16,13 +16,7 @@ export const inbox = {
   chooseHint: 'Its messages open here. Enter sends a reply, and Shift+Enter starts a new line.',
   kinds: { message: 'Message', enquiry: 'Enquiry' },
   order: 'Order #{{number}}',
-  orderStatus: {
-    placed: 'Placed',
-    processing: 'Processing',
-    shipped: 'Shipped',
-    delivered: 'Delivered',
-    cancelled: 'Cancelled',
-  },
+
   tracking: 'Tracking {{number}}',
   waiting: 'Waiting {{time}}',
   unread: '{{count}} unread',

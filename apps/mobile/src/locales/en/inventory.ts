@@ -8,7 +8,7 @@ export const inventory = {
   low: 'Low stock',
   out: 'Out of stock',
   inStock: 'In stock',
-  ordered: 'Ordered',
+  needed: 'Needed',
   daysLeft: 'Days left',
   reorder: 'Reorder',
   overAYear: '365+',
@@ -51,6 +51,7 @@ export const inventory = {
     withOrder: '{{reason}} #{{number}}',
     left: '{{units}} left',
     edit: 'Edit product',
+    movements: 'Movements',
     empty: 'No movements yet',
   },
 } as const;

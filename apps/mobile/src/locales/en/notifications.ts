@@ -39,10 +39,10 @@ export const notifications = {
   },
   push: {
     allow: 'Allow',
-    granted: 'Pushes are on for this device.',
-    undecided: 'Allow pushes to hear of orders and messages while you work in another app.',
+    granted: 'Alerts are on for this device.',
+    undecided: 'Get alerts while you are in another app.',
     denied:
-      'Pushes are blocked. You can allow them in your device’s or browser’s settings. Badges still show.',
-    unavailable: 'This device cannot show pushes. Alerts and badges show inside the app.',
+      'Alerts are blocked. You can allow them in your device’s or browser’s settings. Badges still show.',
+    unavailable: 'On this device, alerts and badges show only inside the app.',
   },
 } as const;

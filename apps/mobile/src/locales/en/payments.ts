@@ -21,7 +21,12 @@ export const payments = {
     noneHint: 'An order becomes payable when it is delivered.',
     owing: 'Your refunds are more than your unpaid earnings. The difference comes off your next payout.',
     account: 'To account {{account}}',
-    noAccount: 'No payout account yet. The owner can add one in Settings.',
+  },
+  account: {
+    none: 'No payout account yet',
+    ownerOnly: 'The owner can add one.',
+    add: 'Add',
+    addNamed: 'Add a payout account',
   },
   history: {
     title: 'Payout history',

@@ -25,6 +25,7 @@ export const statistics = {
   billions: '{{value}}B',
   productTrend: 'Product trend',
   allProducts: 'All products',
+  noProducts: 'You have no products yet.',
   noSales: 'No sales yet',
   noSalesHint: 'Publish a product, and your figures appear here with its first order.',
   nothingInWindow: 'No sales in these periods.',

@@ -2,6 +2,7 @@ import { orderCanBe, type OrderStanding } from '@seller-console/domain/orders';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button, confirm, IconButton } from '@/components';
+import { space } from '@/constants/theme';
 import { useFormat } from '@/hooks/useFormat';
 import { useLayout } from '@/hooks/useLayout';
 import { useCanWrite } from '@/hooks/usePermissions';
@@ -38,6 +39,8 @@ export function OrderActions({ order, work }: { order: OrderStanding; work: Orde
   const print = () => printPage(packingSlip(order, businessName, format)).catch(toast.error);
   useShortcuts({ p: print, ...(canWrite && { a: accept, s: ship, c: cancel }) });
 
+  // Tight padding keeps three buttons on one line of a small phone.
+  const step = { grow: !wide, writes: 'member', style: !wide && { paddingHorizontal: space.sm } } as const;
   const slip = {
     kind: 'outline',
     icon: 'print-outline',
@@ -47,26 +50,17 @@ export function OrderActions({ order, work }: { order: OrderStanding; work: Orde
   return (
     <>
       {wide || !cancel ? <Button grow={!wide} {...slip} /> : <IconButton {...slip} />}
-      {cancel && (
-        <Button
-          grow={!wide}
-          kind="danger"
-          writes="member"
-          label={t('orders.cancel.action')}
-          onPress={cancel}
-        />
-      )}
+      {cancel && <Button {...step} kind="danger" label={t('orders.cancel.action')} onPress={cancel} />}
       {accept && (
         <Button
-          grow={!wide}
-          writes="member"
+          {...step}
           icon="checkmark"
           label={t('orders.accept.action')}
           busy={work.isAccepting(order)}
           onPress={accept}
         />
       )}
-      {ship && <Button grow={!wide} writes="member" label={t('orders.ship.action')} onPress={ship} />}
+      {ship && <Button {...step} label={t('orders.ship.action')} onPress={ship} />}
     </>
   );
 }

@@ -12,7 +12,8 @@ import { Steps } from './Steps';
 export const lastAmendment = (order: OrderStanding): string | undefined =>
   order.timeline.filter((entry) => entry.event === 'amended').at(-1)?.note ?? undefined;
 
-export function OrderProgress({ order, title }: { order: OrderStanding; title: string }): ReactElement {
+export function OrderProgress(props: { order: OrderStanding; title: string; buyer?: string }): ReactElement {
+  const { order, title, buyer } = props;
   const { t } = useTranslation();
   const format = useFormat();
   return (
@@ -22,7 +23,9 @@ export function OrderProgress({ order, title }: { order: OrderStanding; title: s
           <Text variant="heading" role="heading" aria-level={2} numberOfLines={4}>
             {title}
           </Text>
-          <Text variant="caption">{format.dateTime(order.placedAt)}</Text>
+          <Text variant="caption">
+            {[buyer, format.dateTime(order.placedAt)].filter(Boolean).join(' · ')}
+          </Text>
         </Column>
         <Pill label={t(`orders.status.${order.status}`)} tone={ORDER_TONES[order.status]} />
       </Row>

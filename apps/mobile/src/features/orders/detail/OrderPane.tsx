@@ -1,13 +1,37 @@
 import { orderApi } from '@seller-console/domain/orders';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView } from 'react-native';
-import { Column, Divider, Loaded, Row } from '@/components';
+import { Platform, ScrollView } from 'react-native';
+import { Card, Column, Divider, Loaded, Row, Text } from '@/components';
 import { space } from '@/constants/theme';
 import { useApi } from '@/hooks/useApi';
+import { ShortcutList } from '../ShortcutHelp';
 import type { OrderWork } from '../useOrderWork';
 import { OrderActions } from './OrderActions';
 import { OrderBody, OrderProgress } from './OrderBody';
+
+/** Stands beside an empty list. */
+export function IdlePane(): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <Card
+      style={{
+        flex: 1,
+        marginTop: space.md,
+        marginBottom: space.lg,
+        alignItems: 'center',
+        justifyContent: 'center',
+      }}
+    >
+      <Column gap="lg" style={{ width: 280 }}>
+        <Text variant="title" align="center">
+          {t('orders.noneOpen')}
+        </Text>
+        {Platform.OS === 'web' && <ShortcutList />}
+      </Column>
+    </Card>
+  );
+}
 
 /** The order that stands beside the list on a desktop. */
 export function OrderPane({ id, work }: { id: string; work: OrderWork }): ReactElement {
@@ -19,7 +43,11 @@ export function OrderPane({ id, work }: { id: string; work: OrderWork }): ReactE
         {(order) => (
           <>
             <ScrollView tabIndex={0} contentContainerStyle={{ gap: space.md, paddingBottom: space.md }}>
-              <OrderProgress order={order} title={t('orders.numbered', { number: order.number })} />
+              <OrderProgress
+                order={order}
+                title={t('orders.numbered', { number: order.number })}
+                buyer={order.buyerCompany}
+              />
               <OrderBody order={order} work={work} />
             </ScrollView>
             <Divider />

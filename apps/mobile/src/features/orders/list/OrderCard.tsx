@@ -82,6 +82,10 @@ export function OrderCard(props: OrderCardProps): ReactElement {
     wanted && changed && !isOpen
       ? toast.info(t('orders.selection.changed', { count: 1 }))
       : selection?.toggle(order);
+  const toDo = placed || status === 'processing';
+  const when = toDo
+    ? t(placed ? 'orders.waiting' : 'orders.placedAgo', { time: format.since(order.placedAt) })
+    : format.dateTime(order.placedAt);
   const size = [order.lineCount > 1 && counted('lines', order.lineCount), counted('units', order.units)];
 
   return (
@@ -89,7 +93,7 @@ export function OrderCard(props: OrderCardProps): ReactElement {
       <Tappable onPress={onOpen} style={styles.summary}>
         <MediaImage id={order.firstItemImageId} size={56} />
         <Column gap="none" grow>
-          <Row justify="space-between" wrap style={styles.tight}>
+          <Row justify="space-between" wrap style={{ rowGap: 0 }}>
             <Text variant="heading">{t('orders.number', { number })}</Text>
             <Text variant="heading" ink="navy">
               {format.money(order.subtotal)}
@@ -110,19 +114,15 @@ export function OrderCard(props: OrderCardProps): ReactElement {
             onChange={toggle}
           />
         )}
-        <Row wrap grow gap="xs">
+        <Row wrap grow style={{ rowGap: 0 }}>
           {!selection && <Pill label={t(`orders.status.${status}`)} tone={ORDER_TONES[status]} />}
-          <Text variant="caption">
-            {placed
-              ? t('orders.waiting', { time: format.since(order.placedAt) })
-              : format.dateTime(order.placedAt)}
-          </Text>
+          <Text variant="caption">{when}</Text>
           {order.shortProducts > 0 && (
             <Pill label={t('orders.short')} tone="red" icon="alert-circle-outline" />
           )}
           {changed && <Pill label={t('orders.changed')} tone="amber" />}
         </Row>
-        {(placed || status === 'processing') && <NextStep {...props} />}
+        {toDo && <NextStep {...props} />}
       </Row>
     </Card>
   );
@@ -137,7 +137,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: space.md,
     paddingVertical: space.sm,
   },
-  tight: { rowGap: 0 },
+
   foot: { paddingVertical: 6, paddingLeft: space.md, paddingRight: space.sm },
   footWithBox: { paddingLeft: space.xs },
 });

@@ -1,9 +1,11 @@
 import type { ComponentProps, ReactElement, ReactNode } from 'react';
 import { ScrollView } from 'react-native';
-import { Column, SplitView, Text } from '@/components';
-import { List } from '@/components/List';
 import { space } from '@/constants/theme';
 import { useLayout } from '@/hooks/useLayout';
+import { List } from './List';
+import { SplitView } from './Screen';
+import { Column } from './Stack';
+import { Text } from './Text';
 
 type Props<Item extends { id: string }> = Pick<
   ComponentProps<typeof List<Item>>,

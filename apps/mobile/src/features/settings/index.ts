@@ -1,0 +1,1 @@
+export { PayoutAccountSheet } from './PayoutAccountSheet';
