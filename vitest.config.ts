@@ -11,7 +11,7 @@ export default defineConfig({
     projects: [
       { test: { name: 'domain', include: ['packages/domain/src/**/*.test.ts'] } },
       { test: { name: 'server', include: ['apps/server/{src,test}/**/*.test.ts'], ...onPostgres } },
-      { test: { name: 'journeys', include: ['e2e/**/*.test.ts'], retry: 1, ...onPostgres } },
+      { test: { name: 'journeys', include: ['e2e/**/*.test.ts'], ...onPostgres } },
     ],
   },
 });

@@ -24,9 +24,7 @@ function inspector(page: Page) {
   const faults: string[] = [];
   const logged: string[] = [];
   page.on('console', (message) => {
-    const isHint = ['verbose', 'debug'].includes(message.type());
-    if (!isHint && !message.text().endsWith('blocked by Playwright'))
-      logged.push(`console: ${message.text()}`);
+    if (!message.text().endsWith('blocked by Playwright')) logged.push(`console: ${message.text()}`);
   });
   const inspect = async (name: string) => {
     const axe = new AxeBuilder({ page }).setLegacyMode().options({ resultTypes: ['violations'] });

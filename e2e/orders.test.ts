@@ -15,7 +15,7 @@ test('check 4: an order of 3 against a stock of 2 is blocked, and accepted once 
   const order = await seller.order([[mugs, 3]]);
   const page = await app.open(seller, '/orders');
 
-  await expect(page.getByText('Short', { exact: true })).toBeVisible();
+  await expect(page.getByText('Short of stock', { exact: true })).toBeVisible();
   await button(page, `Accept order #${order.number}`).click();
   const sheet = page.getByRole('dialog', { name: 'Not enough stock' });
   await expect(sheet.getByText('3 needed, 2 available')).toBeVisible();
@@ -137,4 +137,30 @@ test('a blocked accept is restocked and accepted without leaving the list', asyn
   await button(page, 'Accept').click();
   await expect(segment(page, 'Processing (1)')).toBeVisible();
   expect(await seller.stockOf(mugs)).toBe(9);
+});
+
+test('the next order is offered the same carrier, and a toast leaves the header and the buttons free', async () => {
+  const seller = await app.newSeller();
+  const mugs = await seller.product();
+  const [first, second] = [await seller.order([[mugs, 1]]), await seller.order([[mugs, 1]])];
+  for (const { id } of [first, second]) await seller.api(orderApi.accept, { params: { id } });
+  const page = await app.open(seller, '/orders?status=processing');
+
+  await button(page, `Ship order #${first.number}`).click();
+  await page.getByLabel('Tracking number').fill('1Z999');
+  await page.getByRole('radio', { name: 'UPS' }).click();
+  await button(page, 'Mark shipped').click();
+  await button(page, 'Dismiss').hover();
+  const toast = (await page.getByRole('alert').boundingBox())!;
+  const tabs = (await page.getByRole('navigation').boundingBox())!;
+  expect(toast.y).toBeGreaterThan(tabs.y / 2);
+  expect(toast.y + toast.height).toBeLessThan(tabs.y);
+
+  await button(page, `Ship order #${second.number}`).click();
+  await expect(page.getByLabel('Carrier (optional)')).toHaveValue('UPS');
+});
+
+test('a phone scrolls the chosen segment into sight', async () => {
+  const page = await app.open(await app.newSeller(), '/orders?status=all');
+  await expect(segment(page, 'All (0)')).toBeInViewport({ ratio: 0.9 });
 });

@@ -1,4 +1,5 @@
 import type { Page } from '@playwright/test';
+import { sellerApi } from '@seller-console/domain/accounts';
 import { mediaApi } from '@seller-console/domain/media';
 import { offerApi } from '@seller-console/domain/offers';
 import { catalogueApi, productApi } from '@seller-console/domain/products';
@@ -175,4 +176,22 @@ test('a picture that is refused an expired token is asked for again with a fresh
   });
   await button(page, 'View photo 1').click();
   await expect(page.getByRole('img', { name: 'Photo 1' })).toHaveJSProperty('naturalWidth', 90);
+});
+
+test('drafts are published together, and stay selected while that is refused', async () => {
+  const seller = await app.newSeller({ approved: false });
+  for (const name of ['Apron', 'Bowl', 'Whisk']) await seller.draft({ name });
+  const page = await app.open(seller, '/products?filter=draft');
+  await button(page, 'Select').click();
+  await button(page, 'Select all').click();
+  await button(page, 'Publish 3 drafts').waitFor();
+  await page.getByRole('checkbox', { name: 'Select Bowl' }).click();
+  await button(page, 'Publish 2 drafts').click();
+  await expect(shown(page, 'Awaiting approval')).toBeVisible();
+
+  await app.marketplace(sellerApi.setStatus, { params: { id: seller.id }, body: { status: 'active' } });
+  await button(page, 'Publish 2 drafts').click();
+  await expect(shown(page, '2 products published')).toBeVisible();
+  const { items } = await seller.api(productApi.list, { query: { status: 'draft' } });
+  expect(items).toMatchObject([{ name: 'Bowl' }]);
 });

@@ -57,9 +57,9 @@ test('a new request arrives live; approving leads to the next, which remembers t
 test('ending a return gives the buyer a reason', async () => {
   const request = await returns.requested(seller);
   const page = await app.open(seller, `/returns/${request.id}`, { viewport: DESKTOP });
-  await press(page, 'End');
-  await page.getByRole('radio', { name: 'Used or opened' }).click();
   await press(page, 'End return');
+  await page.getByRole('radio', { name: 'Used or opened' }).click();
+  await press(page, 'End this return');
   await expect(page.getByText('Nothing left to do')).toBeVisible();
   expect(await stored(request)).toMatchObject({
     status: 'ended',

@@ -55,6 +55,7 @@ export async function demandingTour() {
     { name: 'SavedRepliesSheet', address: addressOf('inbox/:id'), button: 'Saved replies' },
     { name: 'ProductPicker', address: '/featured', button: 'Add product' },
     { name: 'OfferSheet', address: addressOf('products/:id/offers'), button: 'New offer' },
+    { name: 'PayoutAccountSheet', address: '/payments', button: 'Add a payout account' },
   ];
   return { app, seller, stops: [...screens, ...sheets] };
 }

@@ -1,6 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import type { Endpoint, RefusalBody, ResponseOf } from '@seller-console/domain';
 import { sellerApi, type Account, type Seller } from '@seller-console/domain/accounts';
+import { notifyManager } from '@tanstack/react-query';
 import { act, cleanup, configure, render } from '@testing-library/react-native';
 import { http, HttpResponse } from 'msw';
 import { setupServer } from 'msw/node';
@@ -17,6 +18,9 @@ import { fakeSocket } from './fake-socket';
 
 // The first screen of a run is compiled while the test waits for it.
 configure({ asyncUtilTimeout: 90_000 });
+
+// Answers arrive between a test's steps, and React is told of each as it is of a tap.
+notifyManager.setNotifyFunction((notify) => void act(notify));
 
 export const refuse = (status: number, body: RefusalBody) => HttpResponse.json(body, { status });
 
