@@ -37,3 +37,6 @@ jest.mock('socket.io-client', () => ({ io: () => require('./fake-socket').fakeSo
 
 // Node has no XMLHttpRequest, and Expo's fetch is native. Both go through Node's own HTTP, which msw answers.
 Object.assign(globalThis, require('./node-network'));
+
+// Nothing is painted here, so what waits for a frame has none to wait for.
+jest.mock('@/hooks/useAfterPaint', () => ({ useAfterPaint: (ready = true) => ready }));
