@@ -78,6 +78,12 @@ export function serve<E extends Endpoint>(
   return seen;
 }
 
+/** The server stops answering its health check too, or the app would come back online by itself. */
+export function goOffline(): void {
+  mockServer.use(http.get(`${SERVER_ORIGIN}/api/health`, () => HttpResponse.error()));
+  act(() => setOnline(false));
+}
+
 export function testAccount(seller: Partial<Seller> | null = {}, account: Partial<Account> = {}): Account {
   const userId = '00000000-0000-7000-8000-000000000001';
   return {

@@ -8,9 +8,8 @@ import {
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { t } from 'i18next';
 import { http, HttpResponse } from 'msw';
-import { setOnline } from '@/services/connectivity';
 import { fakeSocket } from '../../../test/fake-socket';
-import { mockServer, refuse, renderApp, serve, testAccount } from '../../../test/render-app';
+import { goOffline, mockServer, refuse, renderApp, serve, testAccount } from '../../../test/render-app';
 
 const id = '00000000-0000-7000-8000-0000000000a1';
 
@@ -187,7 +186,7 @@ test('offline, a filter that was never loaded does not show the rows of another'
   await screen.findByText('Stone mug');
   mockServer.use(http.all('*', () => HttpResponse.error()));
   fakeSocket.reachable = false;
-  act(() => setOnline(false));
+  goOffline();
   fireEvent.press(await screen.findByRole('tab', { name: 'Low stock (0)' }));
   await screen.findByText(t('common.notSaved'));
   expect(screen.queryByText('Stone mug')).toBeNull();

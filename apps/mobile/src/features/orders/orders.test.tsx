@@ -1,9 +1,8 @@
 import { orderApi, orderBatchApi, type OrderStanding } from '@seller-console/domain/orders';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { formatsFor } from '@/lib/formats';
-import { setOnline } from '@/services/connectivity';
 import { refreshTopics } from '@/services/query-cache';
-import { refuse, renderApp, serve } from '../../../test/render-app';
+import { goOffline, refuse, renderApp, serve } from '../../../test/render-app';
 import { packingSlip } from './printing';
 
 const uuid = (n: number): string => `00000000-0000-7000-8000-${String(n).padStart(12, '0')}`;
@@ -147,7 +146,7 @@ test('offline, orders stay readable and cannot be accepted', async () => {
   serveList([anOrder(11)]);
   await renderApp('/orders');
   const accept = await screen.findByRole('button', { name: 'Accept order #11' });
-  act(() => setOnline(false));
+  goOffline();
   expect(accept).toBeDisabled();
   expect(screen.getByText('$30.00')).toBeOnTheScreen();
 });
