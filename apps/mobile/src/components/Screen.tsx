@@ -9,6 +9,7 @@ import { OfflineBanner } from './OfflineBanner';
 import { Box } from './primitives';
 import { OVERLAP, ScreenHeader, type HeaderProps } from './ScreenHeader';
 import { Column, Row } from './Stack';
+import { useBottomOfScreen } from './toast/covered-bottom';
 
 interface ScreenProps extends HeaderProps {
   /** A card or segments that reach up over the banner. It does not scroll, so keep it short. */
@@ -45,17 +46,13 @@ export function Screen({
   const focused = useIsFocused();
   useEffect(() => navigation.setOptions({ title: header.title }), [navigation, header.title]);
   const zoomed = body === 'fill' && (overlap || toolbar) && !footer ? zoomable : undefined;
+  const aboveTabBar = header.level === 'tab' && !wide;
+  useBottomOfScreen(focused && aboveTabBar && Boolean(footer));
   const margins = { paddingHorizontal: gutter };
 
   return (
     <KeyboardAvoidingView behavior="padding" style={[styles.page, zoomed?.page]}>
-      <Box
-        style={[
-          styles.column,
-          zoomed?.column,
-          { marginBottom: header.level === 'tab' && !wide ? 0 : insets.bottom },
-        ]}
-      >
+      <Box style={[styles.column, zoomed?.column, { marginBottom: aboveTabBar ? 0 : insets.bottom }]}>
         <ScreenHeader {...header} overlapped={Boolean(overlap)} />
         {overlap && (
           <Box style={{ marginTop: -OVERLAP, paddingHorizontal: gutter + (wide ? space.lg : 0) }}>
@@ -104,7 +101,7 @@ const useStyles = themedStyles((theme) => ({
   page: { flex: 1, backgroundColor: theme.page },
   column: { flex: 1, width: '100%', maxWidth: size.page, alignSelf: 'center' },
   fill: { flex: 1, minWidth: 0 },
-  toolbar: { paddingTop: space.md },
+  toolbar: { paddingTop: space.md, paddingBottom: space.xs },
   content: { gap: space.md, paddingTop: space.md, paddingBottom: space.xl },
   form: { width: '100%', maxWidth: size.form, alignSelf: 'center' },
   footer: {

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { IconButton } from '../Button';
 import { Column, Row } from '../Stack';
 import { Text } from '../Text';
-import { useRoomForSheet } from '../toast/open-sheets';
+import { useBottomOfScreen } from '../toast/covered-bottom';
 
 export interface SheetProps {
   /** The content is mounted only while this is true, so each opening starts afresh. */
@@ -18,7 +18,7 @@ export interface SheetProps {
 
 export function SheetHeader({ title, subtitle, onClose }: SheetProps): ReactElement {
   const { t } = useTranslation();
-  useRoomForSheet();
+  useBottomOfScreen();
   return (
     <Row>
       <Column gap="none" grow>

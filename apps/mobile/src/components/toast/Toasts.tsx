@@ -10,7 +10,7 @@ import { Button, IconButton } from '../Button';
 import { Icon } from '../Icon';
 import { Column, Row } from '../Stack';
 import { Text } from '../Text';
-import { useOpenSheets } from './open-sheets';
+import { useBottomUsers } from './covered-bottom';
 
 const ABOVE_BARS = 78;
 
@@ -52,7 +52,7 @@ function ToastCard({
   } as const;
   return (
     <Row role="alert" style={[frame, wide && besideSidebar]}>
-      <Icon name={icon} size={22} ink={tone} />
+      {(wide || !action) && <Icon name={icon} size={22} ink={tone} />}
       <Column gap="none" grow>
         <Text variant="strong" numberOfLines={4}>
           {text1}
@@ -84,11 +84,11 @@ const config = { success: card, error: card, info: card };
 /** Toasts float above the tab bar or a screen's buttons, so that those and the header stay within reach. */
 export function Toasts(): ReactElement {
   const { top, bottom } = useSafeAreaInsets();
-  const sheetOpen = useOpenSheets(({ count }) => count > 0);
+  const bottomTaken = useBottomUsers(({ count }) => count > 0);
   return (
     <Toast
       config={config}
-      position={sheetOpen ? 'top' : 'bottom'}
+      position={bottomTaken ? 'top' : 'bottom'}
       topOffset={top + 6}
       bottomOffset={bottom + ABOVE_BARS}
     />

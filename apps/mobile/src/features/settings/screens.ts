@@ -10,6 +10,6 @@ declare module '@/lib/routes' {
 
 export const settingsScreens: Screens = {
   Settings: { path: 'settings' },
-  BusinessProfile: { path: 'settings/profile' },
-  Team: { path: 'settings/team' },
+  BusinessProfile: { path: 'settings/profile', under: 'Settings' },
+  Team: { path: 'settings/team', under: 'Settings' },
 };

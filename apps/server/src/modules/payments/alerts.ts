@@ -1,4 +1,4 @@
-import { formatAmount, inZone } from '@seller-console/domain';
+import { currencyScale, formatAmount, inZone } from '@seller-console/domain';
 import type { PayoutStatus } from '@seller-console/domain/payments';
 import type { SellerTransaction } from '../../platform/seller-transaction';
 import { notify } from '../notifications';
@@ -7,7 +7,10 @@ import type { PayoutRow } from './tables';
 /** Tells the seller that a payout has reached its present status. */
 export function announcePayout(tx: SellerTransaction, payout: PayoutRow): void {
   const { currency } = tx.seller;
-  const amount = `${formatAmount(payout.amount, currency)} ${currency}`;
+  const scale = currencyScale(currency);
+  const digits = { minimumFractionDigits: scale, maximumFractionDigits: scale };
+  const money = new Intl.NumberFormat('en', { style: 'currency', currency, ...digits });
+  const amount = money.format(formatAmount(payout.amount, currency) as Intl.StringNumericLiteral);
   const day = inZone(payout.scheduled_for, 'UTC').format('D MMMM YYYY');
   const alerts: Record<PayoutStatus, [title: string, body: string]> = {
     scheduled: ['Payout scheduled', `${amount} will be paid on ${day}.`],

@@ -249,9 +249,9 @@ describe('paying and failing', () => {
     const { rows } = await sql<{ body: string }>`
       select body from notifications where record_id = ${payout.id} order by at`.execute(db);
     expect(rows.map((row) => row.body)).toEqual([
-      '12.50 USD will be paid on 5 February 2027.',
-      '12.50 USD is on its way to your account.',
-      '12.50 USD stays in your balance. The account is closed.',
+      '$12.50 will be paid on 5 February 2027.',
+      '$12.50 is on its way to your account.',
+      '$12.50 stays in your balance. The account is closed.',
     ]);
   });
 });
