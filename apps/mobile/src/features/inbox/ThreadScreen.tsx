@@ -1,6 +1,8 @@
+import { useIsFocused } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Column, Missing, Screen } from '@/components';
+import { useBottomOfScreen } from '@/components/toast/covered-bottom';
 import { space } from '@/constants/theme';
 import { useLayout } from '@/hooks/useLayout';
 import { open, useParams } from '@/services/navigation';
@@ -15,6 +17,8 @@ export default function ThreadScreen(): ReactElement {
   const query = useThread(useParams<'Thread'>().id);
   const thread = query.data;
   const { pane } = usePaneStyles();
+  // The newest messages are at the bottom.
+  useBottomOfScreen(useIsFocused());
   return (
     <Screen
       title={thread?.buyerCompany ?? t('inbox.title')}

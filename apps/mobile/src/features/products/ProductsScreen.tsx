@@ -38,6 +38,11 @@ export default function ProductsScreen(): ReactElement {
     setFilter('all');
   }
 
+  function endPublishing(): void {
+    if (chosen?.length === counts?.draft) setFilter('active');
+    setChosen(null);
+  }
+
   function row(product: Product): ReactElement {
     const selected = chosen?.includes(product.id) ?? false;
     const qualifies = publishing
@@ -90,7 +95,7 @@ export default function ProductsScreen(): ReactElement {
   const selectionBar =
     chosen &&
     (publishing ? (
-      <PublishButtons chosen={chosen} onChoose={setChosen} q={q} />
+      <PublishButtons chosen={chosen} onChoose={setChosen} q={q} onPublished={endPublishing} />
     ) : (
       <FeatureButtons chosen={chosen} onChoose={setChosen} />
     ));

@@ -46,7 +46,8 @@ async function draftsMatching(q: string): Promise<string[]> {
 }
 
 /** Publishes one draft after another. A failure stops it, and those that are left stay selected. */
-export function PublishButtons({ chosen, onChoose, q }: SelectionProps & { q: string }): ReactElement {
+export function PublishButtons(props: SelectionProps & { q: string; onPublished(): void }): ReactElement {
+  const { chosen, onChoose, q, onPublished } = props;
   const { t } = useTranslation();
   const grow = !useLayout().wide;
   const [done, setDone] = useState<number>();
@@ -68,7 +69,7 @@ export function PublishButtons({ chosen, onChoose, q }: SelectionProps & { q: st
         count++;
       }
       toast.success(published());
-      if (!stopped.current) onChoose(null);
+      if (!stopped.current) onPublished();
     } catch (error) {
       toast.error(error, { detail: count > 0 ? published() : undefined });
       if (!stopped.current) onChoose(chosen.slice(count));
