@@ -7,7 +7,7 @@ const app = await journeys();
 const MOST_SCRIPT_BYTES = 560_000;
 const LATER_CODE = '**/later-code-*.js';
 
-test('Home shows on its own code and three requests', async () => {
+test('Home shows on its own code, without zod, and three requests', async () => {
   const page = await app.open(await app.newSeller(), '/api/health');
   await page.route(LATER_CODE, () => undefined);
   const scripts: Promise<Buffer>[] = [];
@@ -21,7 +21,9 @@ test('Home shows on its own code and three requests', async () => {
 
   await expect(page.getByText("Today's sales")).toBeVisible();
   await expect.poll(() => calls.sort()).toEqual(['/api/account', '/api/auth/refresh', '/api/home']);
-  const sizes = (await Promise.all(scripts)).map((script) => gzipSync(script, { level: 9 }).length);
+  const code = await Promise.all(scripts);
+  expect(code.filter((script) => script.includes('$ZodError'))).toHaveLength(0);
+  const sizes = code.map((script) => gzipSync(script, { level: 9 }).length);
   expect(sizes.reduce((sum, size) => sum + size)).toBeLessThan(MOST_SCRIPT_BYTES);
 });
 

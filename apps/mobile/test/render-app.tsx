@@ -12,6 +12,7 @@ import '@/app/later-code';
 import { setOnline } from '@/services/connectivity';
 import { queryClient } from '@/services/query-cache';
 import { SERVER_ORIGIN } from '@/services/server-address';
+import { restoreSession } from '@/services/session';
 import { useSession } from '@/services/session-store';
 import { dropTokens, keepTokens } from '@/services/tokens';
 import { fakeSocket } from './fake-socket';
@@ -118,6 +119,7 @@ export async function renderApp(path = '/', account: Account | null = testAccoun
     await keepTokens({ accessToken: 'access', refreshToken: 'refresh' });
     await AsyncStorage.setItem('session', JSON.stringify(account));
   }
+  await restoreSession();
   render(<App />);
   await act(async () => undefined);
 }

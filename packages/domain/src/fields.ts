@@ -31,11 +31,6 @@ export function wholeNumber(min: number, max: number = MAX_QUANTITY): z.ZodNumbe
     .max(max, `Enter at most ${max}.`);
 }
 
-/** The form in which text is compared and searched, whatever the database's locale. */
-export function foldCase(value: string): string {
-  return value.normalize('NFC').toLowerCase();
-}
-
 const inRange = (value: string): boolean => value >= '1970' && value < '2200';
 const OUT_OF_RANGE = 'Enter a date from 1970 to 2199.';
 
@@ -72,3 +67,12 @@ export function pageSchema<Item extends z.ZodType>(
 ): z.ZodObject<{ items: z.ZodArray<Item>; nextCursor: z.ZodNullable<z.ZodString> }> {
   return z.object({ items: z.array(item), nextCursor: z.string().nullable() });
 }
+
+export const refusalSchema = z.object({
+  code: z.string(),
+  message: z.string(),
+  /** A message for each field at fault, keyed by its dotted path. */
+  fields: z.record(z.string(), z.string()).optional(),
+  /** Facts that let a client offer a way forward; the shape depends on `code`. */
+  details: z.unknown().optional(),
+});

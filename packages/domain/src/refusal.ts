@@ -1,13 +1,6 @@
-import * as z from 'zod';
+import type * as z from 'zod';
+import type { refusalSchema } from './fields';
 
-export const refusalSchema = z.object({
-  code: z.string(),
-  message: z.string(),
-  /** A message for each field at fault, keyed by its dotted path. */
-  fields: z.record(z.string(), z.string()).optional(),
-  /** Facts that let a client offer a way forward; the shape depends on `code`. */
-  details: z.unknown().optional(),
-});
 export type RefusalBody = z.infer<typeof refusalSchema>;
 
 /** An expected "no". The server throws it to roll back and answer; clients throw it on such an answer. */

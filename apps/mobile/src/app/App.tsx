@@ -11,7 +11,6 @@ import { useTheme } from '@/hooks/useTheme';
 import { watchConnectivity } from '@/services/connectivity';
 import { startCrashReports } from '@/services/crash-reports';
 import { persistenceFor, queryClient } from '@/services/query-cache';
-import { restoreSession } from '@/services/session';
 import { SellerContext, useSession } from '@/services/session-store';
 import { Appearance } from './Appearance';
 import { keepAppOffline } from './keep-app-offline';
@@ -37,7 +36,6 @@ function Shell(): ReactElement {
   const fontsReady = useFontsReady();
   const { wide } = useLayout();
   const backgroundColor = useTheme().page;
-  useEffect(() => void restoreSession(), []);
   useEffect(watchConnectivity, []);
 
   return (

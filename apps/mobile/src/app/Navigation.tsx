@@ -1,11 +1,12 @@
 import { DefaultTheme, NavigationContainer, type LinkingOptions } from '@react-navigation/native';
-import { sellerApi, type Account } from '@seller-console/domain/accounts';
+import type { Account } from '@seller-console/domain/accounts';
 import { useEffect, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ConfirmHost } from '@/components/Confirm';
 import { useApi } from '@/hooks/useApi';
 import { useTheme } from '@/hooks/useTheme';
 import type { StackRoutes } from '@/lib/routes';
+import { firstApi } from '@/services/first-api';
 import { isTab, navigationRef } from '@/services/navigation';
 import { keepAccount } from '@/services/session';
 import { screenNamed } from './screenNamed';
@@ -28,7 +29,7 @@ const linking: LinkingOptions<StackRoutes> = {
 
 /** Follows approval, suspension and changes of profile or role. */
 function useFreshAccount(signedIn: boolean): void {
-  const { data, isFetchedAfterMount } = useApi(sellerApi.account, {}, { enabled: signedIn });
+  const { data, isFetchedAfterMount } = useApi(firstApi.account, {}, { enabled: signedIn });
   useEffect(() => void (data && isFetchedAfterMount && keepAccount(data)), [data, isFetchedAfterMount]);
 }
 

@@ -1,4 +1,6 @@
 // Everything that Home does not need. A browser fetches it as one file once the first screen is up.
+import '@/services/validation';
+
 export { LiveServices } from './LiveServices';
 export { default as Registration } from '@/features/accounts/RegistrationScreen';
 export { default as SignIn } from '@/features/accounts/SignInScreen';

@@ -1,4 +1,4 @@
-import { currencyScale, inZone, type Instant, type LocalDate } from '@seller-console/domain';
+import { currencyScale, inZone, type Instant, type LocalDate } from '@seller-console/domain/core';
 import { t } from 'i18next';
 import { deviceLocale } from './device-locale';
 

@@ -4,7 +4,7 @@ import {
   type RequestOf,
   type RequestParts,
   type ResponseOf,
-} from '@seller-console/domain';
+} from '@seller-console/domain/core';
 import { reportFailedCall } from './crash-reports';
 import { send, type SendOptions } from './http';
 import { currentToken } from './tokens';

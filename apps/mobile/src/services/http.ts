@@ -4,7 +4,7 @@ import {
   type Endpoint,
   type RefusalBody,
   type RequestParts,
-} from '@seller-console/domain';
+} from '@seller-console/domain/core';
 import { t } from 'i18next';
 import { setOnline } from './connectivity';
 import { SERVER_ORIGIN } from './server-address';
@@ -66,7 +66,7 @@ export async function send(
   token?: string,
 ): Promise<unknown> {
   const { status, text } = await exchange(endpoint, input, token);
-  const answer = status === 200 && !endpoint.response ? text : parseJson(text);
+  const answer = status === 200 && endpoint.produces ? text : parseJson(text);
   // A proxy's or a captive portal's page is no answer of ours.
   const reached = answer !== undefined && ![502, 503, 504].includes(status);
   setOnline(reached);

@@ -1,4 +1,4 @@
-import { Refusal, type Topic } from '@seller-console/domain';
+import { Refusal, type Topic } from '@seller-console/domain/core';
 import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
 import { QueryClient, type InfiniteData, type Query } from '@tanstack/react-query';
 import type { PersistedClient, PersistQueryClientOptions } from '@tanstack/react-query-persist-client';

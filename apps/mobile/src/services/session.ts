@@ -1,8 +1,9 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { addTimeZone } from '@seller-console/domain';
-import { authApi, sellerApi, type Account, type Tokens } from '@seller-console/domain/accounts';
+import { addTimeZone } from '@seller-console/domain/core';
+import type { Account, Tokens } from '@seller-console/domain/accounts';
 import { accountStorage, wipeAccountStorage } from './account-storage';
 import { api } from './api';
+import { firstApi } from './first-api';
 import { CACHE_KEY, queryClient } from './query-cache';
 import { useSession } from './session-store';
 import { tokenVault } from './token-vault';
@@ -32,17 +33,17 @@ export async function keepAccount(account: Account): Promise<void> {
 
 /** After anything that changes who the user is: registering a business, joining a team, a new time zone. */
 export async function reloadAccount(): Promise<void> {
-  const account = await api(sellerApi.account, {});
-  queryClient.removeQueries({ queryKey: [sellerApi.account.path] });
+  const account = await api(firstApi.account, {});
+  queryClient.removeQueries({ queryKey: [firstApi.account.path] });
   await keepAccount(account);
 }
 
 export async function signIn(tokens: Tokens): Promise<void> {
   await Promise.all([keepTokens(tokens), AsyncStorage.removeItem(UNSENT_SIGN_OUT_KEY)]);
-  const account = await api(sellerApi.account, {});
+  const account = await api(firstApi.account, {});
   await wipeAccountStorage({ except: account.userId });
   queryClient.clear();
-  queryClient.setQueryData([sellerApi.account.path], account);
+  queryClient.setQueryData([firstApi.account.path], account);
   await keepAccount(account);
 }
 
@@ -55,7 +56,7 @@ async function forgetSignIn(): Promise<void> {
 /** Only the server can end a browser's cookie, so a sign-out made offline is sent again at the next start. */
 async function tellServerOfSignOut(refreshToken?: string): Promise<void> {
   await AsyncStorage.setItem(UNSENT_SIGN_OUT_KEY, 'yes');
-  await api(authApi.logout, { body: { refreshToken, ...tokenDelivery } }).then(
+  await api(firstApi.logout, { body: { refreshToken, ...tokenDelivery } }).then(
     () => AsyncStorage.removeItem(UNSENT_SIGN_OUT_KEY),
     () => undefined,
   );
@@ -78,7 +79,6 @@ export async function restoreSession(): Promise<void> {
   whenSignInExpires(() => void expire());
   const stored = await AsyncStorage.getItem(ACCOUNT_KEY);
   show(stored ? (JSON.parse(stored) as Account) : null);
-  // The token is on its way while the first screen is drawn.
   if (stored) currentToken().catch(() => undefined);
   else if (await AsyncStorage.getItem(UNSENT_SIGN_OUT_KEY)) await tellServerOfSignOut();
 }

@@ -1,5 +1,6 @@
-import { Refusal, unauthorized } from '@seller-console/domain';
-import { authApi, type Tokens } from '@seller-console/domain/accounts';
+import { Refusal, unauthorized } from '@seller-console/domain/core';
+import type { Tokens } from '@seller-console/domain/accounts';
+import { firstApi } from './first-api';
 import { send } from './http';
 import { useSession } from './session-store';
 import { tokenVault } from './token-vault';
@@ -37,7 +38,7 @@ async function refresh(): Promise<string> {
   try {
     const { refreshToken } = await tokenVault.read();
     const body = { refreshToken, useCookie: tokenVault.useCookie };
-    const tokens = (await send(authApi.refresh, { body })) as Tokens;
+    const tokens = (await send(firstApi.refresh, { body })) as Tokens;
     if (started !== generation || isForAnotherUser(tokens.accessToken)) throw unauthorized();
     await keepTokens(tokens);
     return tokens.accessToken;

@@ -1,4 +1,5 @@
 import * as z from 'zod';
+import { FIRST_ROUTES } from '../core';
 import { endpoint } from '../endpoint';
 import { noFields, text } from '../fields';
 
@@ -68,18 +69,14 @@ export const authApi = {
     response: tokensSchema,
   }),
   refresh: endpoint({
-    method: 'POST',
-    path: '/auth/refresh',
+    ...FIRST_ROUTES.refresh,
     summary: 'Trade a refresh token for a new pair of tokens',
-    access: 'public',
     body: heldToken,
     response: tokensSchema,
   }),
   logout: endpoint({
-    method: 'POST',
-    path: '/auth/logout',
+    ...FIRST_ROUTES.logout,
     summary: 'End a sign-in',
-    access: 'public',
     body: heldToken,
     response: noFields,
   }),

@@ -1,4 +1,5 @@
 import * as z from 'zod';
+import { FIRST_ROUTES } from '../core';
 import { endpoint } from '../endpoint';
 import { country, currency, id, idParams, instant, text } from '../fields';
 import { currentPassword, oneTimeCode } from './auth';
@@ -49,12 +50,9 @@ export type Account = z.infer<typeof accountSchema>;
 
 export const sellerApi = {
   account: endpoint({
-    method: 'GET',
-    path: '/account',
+    ...FIRST_ROUTES.account,
     summary: 'The signed-in user, with their business if they have one',
-    access: 'user',
     response: accountSchema,
-    topics: ['seller'],
   }),
   create: endpoint({
     method: 'POST',

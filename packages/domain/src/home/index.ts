@@ -1,4 +1,5 @@
 import * as z from 'zod';
+import { FIRST_ROUTES } from '../core';
 import { endpoint } from '../endpoint';
 import { date, decimal } from '../fields';
 import { listedOrderSchema } from '../orders';
@@ -38,12 +39,5 @@ export const homeSchema = z.object({
 export type Home = z.infer<typeof homeSchema>;
 
 export const homeApi = {
-  get: endpoint({
-    method: 'GET',
-    path: '/home',
-    summary: 'Everything that Home shows',
-    access: 'member',
-    response: homeSchema,
-    topics: ['seller', 'products', 'stock', 'orders', 'returns', 'payments', 'threads', 'notifications'],
-  }),
+  get: endpoint({ ...FIRST_ROUTES.home, summary: 'Everything that Home shows', response: homeSchema }),
 };

@@ -1,4 +1,5 @@
 import * as z from 'zod';
+import { FIRST_ROUTES } from '../core';
 import { endpoint } from '../endpoint';
 import { id, idParams } from '../fields';
 
@@ -32,7 +33,7 @@ const download = {
 
 export const mediaApi = {
   upload: endpoint({ ...upload, path: '/media', access: 'member' }),
-  get: endpoint({ ...download, path: '/media/:id', access: 'member' }),
+  get: endpoint({ ...download, ...FIRST_ROUTES.image }),
   marketplaceUpload: endpoint({ ...upload, path: '/marketplace/media', access: 'marketplace' }),
   marketplaceGet: endpoint({ ...download, path: '/marketplace/media/:id', access: 'marketplace' }),
 };

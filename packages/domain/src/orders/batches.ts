@@ -1,7 +1,6 @@
 import * as z from 'zod';
 import { endpoint } from '../endpoint';
-import { id, text, wholeNumber } from '../fields';
-import { refusalSchema } from '../refusal';
+import { id, refusalSchema, text, wholeNumber } from '../fields';
 import { orderFilter, shipment } from './api';
 
 export const MAX_BATCH = 500;

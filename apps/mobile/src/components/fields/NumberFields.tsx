@@ -1,4 +1,4 @@
-import { currencyScale, formatDecimal, readTypedNumber, scaleDecimal } from '@seller-console/domain';
+import { currencyScale, formatDecimal, readTypedNumber, scaleDecimal } from '@seller-console/domain/core';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { deviceLocale } from '@/lib/device-locale';

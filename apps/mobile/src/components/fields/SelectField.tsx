@@ -1,4 +1,4 @@
-import { foldCase } from '@seller-console/domain';
+import { foldCase } from '@seller-console/domain/core';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { size } from '@/constants/theme';

@@ -1,4 +1,4 @@
-import { today } from '@seller-console/domain';
+import { today } from '@seller-console/domain/core';
 import type { Home } from '@seller-console/domain/home';
 import { LinearGradient } from 'expo-linear-gradient';
 import type { ReactElement } from 'react';

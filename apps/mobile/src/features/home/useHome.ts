@@ -1,15 +1,16 @@
-import { today } from '@seller-console/domain';
-import { homeApi, type Home } from '@seller-console/domain/home';
+import { today } from '@seller-console/domain/core';
+import type { Home } from '@seller-console/domain/home';
 import { useIsRestoring, type UseQueryResult } from '@tanstack/react-query';
 import { useEffect } from 'react';
 import { useAfterPaint } from '@/hooks/useAfterPaint';
 import { useApi } from '@/hooks/useApi';
 import { useMinuteTick } from '@/hooks/useMinuteTick';
+import { firstApi } from '@/services/first-api';
 import { useSeller } from '@/services/session-store';
 
 /** No event announces midnight or a longer wait, so Home also looks at the clock each minute. */
 export function useHome(): UseQueryResult<Home> {
-  const query = useApi(homeApi.get, {});
+  const query = useApi(firstApi.home, {});
   const { timeZone } = useSeller();
   const ticks = useMinuteTick();
   const { data, refetch } = query;
@@ -23,6 +24,6 @@ export function useHome(): UseQueryResult<Home> {
 /** True from the frame after Home's figures, or word that there are none, could first be shown. */
 export function useHomePainted(): boolean {
   const restoring = useIsRestoring();
-  const { isLoading } = useApi(homeApi.get, {});
+  const { isLoading } = useApi(firstApi.home, {});
   return useAfterPaint(!restoring && !isLoading);
 }

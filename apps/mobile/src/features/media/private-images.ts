@@ -1,5 +1,6 @@
-import { requestPath } from '@seller-console/domain';
-import { mediaApi, type MediaSize } from '@seller-console/domain/media';
+import { requestPath } from '@seller-console/domain/core';
+import type { MediaSize } from '@seller-console/domain/media';
+import { firstApi } from '@/services/first-api';
 import { SERVER_ORIGIN } from '@/services/server-address';
 import { useSession } from '@/services/session-store';
 
@@ -14,7 +15,7 @@ export interface PrivateImageProps {
 }
 
 export function imageAddress(id: string, size: MediaSize): string {
-  return SERVER_ORIGIN + requestPath(mediaApi.get, { params: { id }, query: { size } });
+  return SERVER_ORIGIN + requestPath(firstApi.image, { params: { id }, query: { size } });
 }
 
 /** Buyers' photos do not stay on a device that nobody is signed in to. */

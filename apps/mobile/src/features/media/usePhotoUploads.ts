@@ -5,6 +5,7 @@ import { api } from '@/services/api';
 import { messageOf } from '@/services/i18n';
 import { toast } from '@/services/toast';
 import type { PhotoSource } from './photo-sources';
+import { photoForm, pickPhotos } from './picking';
 
 interface Progress {
   number: number;
@@ -27,7 +28,6 @@ export function usePhotoUploads(onUploaded: (id: string) => void): PhotoUploads 
   const [fault, setFault] = useState<string>();
 
   async function pickAndSend(source: PhotoSource, room: number): Promise<void> {
-    const { pickPhotos, photoForm } = await import('./picking');
     const picked = await pickPhotos(source, room);
     const total = Math.min(room, picked.length);
     const faults: string[] =
