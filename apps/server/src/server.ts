@@ -1,9 +1,9 @@
 import type { Endpoint } from '@seller-console/domain';
 import { AREAS } from './areas';
 import { tokenIdentifier } from './modules/accounts';
-import { openPool, queryBuilder } from './platform/database/connection';
+import { openPool } from './platform/database/connection';
 import { migrate } from './platform/database/migrate';
-import { sendAlone } from './platform/database/round-trip';
+import { queryBuilder } from './platform/database/statements';
 import { createHttpApp } from './platform/http/app';
 import { forgetOldKeys } from './platform/http/idempotency';
 import { Router } from './platform/http/router';
@@ -48,7 +48,7 @@ export async function startServer(options: ServerOptions): Promise<RunningServer
     throw error;
   });
 
-  const db = queryBuilder((statement) => sendAlone(pool, statement));
+  const db = queryBuilder((query) => pool.query(query));
   const identify = tokenIdentifier(db, settings);
   const live = openLive({ server: app.server, pool: livePool, identify, onError });
   const services: Services = { settings, pool, db, live, log: app.log, wakeJob: (name) => runner.wake(name) };

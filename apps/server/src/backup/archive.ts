@@ -49,7 +49,7 @@ export function withCopyPool<Result>(
   work: (pool: pg.Pool) => Promise<Result>,
 ): Promise<Result> {
   return visitDatabase(settings, (url) => {
-    const pool = openPool(url, { max: 2 }, () => undefined);
+    const pool = openPool(url, { max: 2, pipeline: false }, () => undefined);
     return work(pool).finally(() => pool.end());
   });
 }

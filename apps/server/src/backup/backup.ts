@@ -6,9 +6,8 @@ import type pg from 'pg';
 import copyStreams from 'pg-copy-streams';
 import * as tar from 'tar';
 import { storedMediaKeys } from '../modules/media';
-import { queryBuilder } from '../platform/database/connection';
 import { migrate, storedFormat } from '../platform/database/migrate';
-import { send } from '../platform/database/round-trip';
+import { queryBuilder } from '../platform/database/statements';
 import { openMediaStore } from '../platform/media/store';
 import type { Settings } from '../platform/settings';
 import { copyTarget, listTables, withCopyPool, withScratch, type Manifest } from './archive';
@@ -25,7 +24,7 @@ async function dumpDatabase(client: pg.PoolClient, folder: string): Promise<Mani
   const { rows: sequences } = await client.query<Manifest['sequences'][number]>(`
     select sequencename as name, last_value as value from pg_sequences
     where schemaname = current_schema() and last_value is not null`);
-  const media = await storedMediaKeys(queryBuilder((statement) => send(client, [statement])));
+  const media = await storedMediaKeys(queryBuilder((query) => client.query(query)));
   await client.query('commit');
   return { format, tables, sequences, media };
 }

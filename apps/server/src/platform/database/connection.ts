@@ -1,7 +1,7 @@
+import net from 'node:net';
 import type { Instant } from '@seller-console/domain';
-import { Kysely, PostgresDialect, sql, type PostgresPoolClient, type RawBuilder } from 'kysely';
+import { sql, type Kysely, type RawBuilder } from 'kysely';
 import pg from 'pg';
-import type { Outcome, Statement } from './round-trip';
 
 /** Each area adds its tables in its own `tables.ts`. */
 // eslint-disable-next-line @typescript-eslint/no-empty-object-type
@@ -29,6 +29,14 @@ types.setTypeParser(pg.types.builtins.NUMERIC, toSafeInteger);
 types.setTypeParser(pg.types.builtins.TIMESTAMPTZ, readTime);
 types.setTypeParser(pg.types.builtins.DATE, (text) => text);
 
+/** Stays corked until the running promise callbacks are done, so that their statements share one write. */
+class GatheringSocket extends net.Socket {
+  override uncork(): void {
+    process.nextTick(() => super.uncork());
+  }
+}
+
+/** Statements that start together on a connection go out together, and run in their order. */
 export function openPool(url: string, config: pg.PoolConfig, onError: (error: Error) => void): pg.Pool {
   const pool = new pg.Pool({
     connectionString: url,
@@ -37,21 +45,14 @@ export function openPool(url: string, config: pg.PoolConfig, onError: (error: Er
     // Compiling a plan, or starting workers for it, takes longer than these queries do.
     options: '-c TimeZone=UTC -c DateStyle=ISO -c jit=off -c max_parallel_workers_per_gather=0',
     types,
+    pipeline: true,
+    stream: () => new GatheringSocket(),
     ...config,
   });
   // A connection that breaks while it is checked out reports to its own listeners, not the pool's.
   pool.on('connect', (client) => client.on('error', onError));
   pool.on('error', () => undefined);
   return pool;
-}
-
-export function queryBuilder(run: (statement: Statement) => Promise<Outcome>): Db {
-  const client = {
-    query: (text: string, parameters: readonly unknown[]) => run({ sql: text, parameters }),
-    release: () => undefined,
-  } as unknown as PostgresPoolClient;
-  const pool = { connect: () => Promise.resolve(client), end: () => Promise.resolve() };
-  return new Kysely<Tables>({ dialect: new PostgresDialect({ pool }) });
 }
 
 /**

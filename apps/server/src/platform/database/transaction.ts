@@ -1,6 +1,6 @@
 import type pg from 'pg';
-import { queryBuilder, type Db } from './connection';
-import { send, type Outcome, type Statement } from './round-trip';
+import type { Db } from './connection';
+import { prepared, queryBuilder, type Statement } from './statements';
 
 export interface Transaction {
   db: Db;
@@ -13,26 +13,35 @@ export interface Transaction {
   afterCommit(effect: () => void): void;
 }
 
+/** Not pg's own promise, whose callback V8 puts in the old generation, where it keeps every result alive. */
+function send(client: pg.PoolClient, query: pg.QueryConfig): Promise<pg.QueryResult> {
+  return new Promise((resolve, reject) =>
+    client.query(query, (error, result) => (error ? reject(error) : resolve(result))),
+  );
+}
+
 async function within<Result>(
   pool: pg.Pool,
   begin: string,
   work: (db: Db, defer: Transaction['defer']) => Promise<Result>,
 ): Promise<Result> {
   const client = await pool.connect();
-  const deferred: Statement[] = [];
-  const sendNow = (statement: Statement): Promise<Outcome> =>
-    send(client, [...deferred.splice(0), statement]);
+  const deferred: pg.QueryConfig[] = [];
+  async function sendNow(query: pg.QueryConfig): Promise<pg.QueryResult> {
+    const results = await Promise.all([...deferred.splice(0), query].map((each) => send(client, each)));
+    return results.at(-1) as pg.QueryResult;
+  }
   // Work left running beside a failed query must not reach the connection's next user.
   let open = true;
-  const db = queryBuilder((statement) =>
-    open ? sendNow(statement) : Promise.reject(new Error('The transaction has ended')),
+  const db = queryBuilder((query) =>
+    open ? sendNow(query) : Promise.reject(new Error('The transaction has ended')),
   );
   try {
     const [, result] = await Promise.all([
-      sendNow({ sql: begin, parameters: [] }),
-      work(db, (write) => void deferred.push(write)),
+      sendNow(prepared({ sql: begin, parameters: [] })),
+      work(db, (write) => void deferred.push(prepared(write))),
     ]).finally(() => (open = false));
-    const { command } = await sendNow({ sql: 'commit', parameters: [] });
+    const { command } = await sendNow(prepared({ sql: 'commit', parameters: [] }));
     if (command !== 'COMMIT') throw new Error('A failed statement was ignored, so nothing was stored');
     client.release();
     return result;
