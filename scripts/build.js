@@ -49,6 +49,8 @@ async function buildServer() {
     splitting: true,
     format: 'esm',
     platform: 'node',
+    // Node 20 makes new hidden classes for each `{ ...row, more }`, which is slow and fills the old generation.
+    supported: { 'object-rest-spread': false },
     plugins: [leaveOut(Object.keys(dependencies))],
   });
 }
