@@ -9,6 +9,7 @@ import { sql } from 'kysely';
 import type pg from 'pg';
 import * as z from 'zod';
 import { readCursor, toPage } from '../../platform/database/paging';
+import { EXPORT_BATCH } from '../../platform/http/csv';
 import type { SellerScope } from '../../platform/seller-scope';
 import { readTotals } from '../../platform/totals';
 import { SHORT_PRODUCTS } from './demand';
@@ -32,8 +33,6 @@ export async function listOrders(
   );
 }
 
-const BATCH = 1000;
-
 /** Every order that matches, in the list's order. No connection is held between batches. */
 export async function* orderBatches(
   pool: pg.Pool,
@@ -44,10 +43,12 @@ export async function* orderBatches(
   do {
     const after = last ? keyOf(last) : null;
     const { rows } = await plannedFor(pool, scope, filter, async (planned) =>
-      sql<OrderHead>`select ${HEAD} ${await firstOrders(planned, filter, after, BATCH)}`.execute(planned.db),
+      sql<OrderHead>`select ${HEAD} ${await firstOrders(planned, filter, after, EXPORT_BATCH)}`.execute(
+        planned.db,
+      ),
     );
     yield rows;
-    last = rows[BATCH - 1];
+    last = rows[EXPORT_BATCH - 1];
   } while (last);
 }
 

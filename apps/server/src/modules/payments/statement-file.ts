@@ -1,10 +1,10 @@
 import type { Readable } from 'node:stream';
 import type { LocalDate } from '@seller-console/domain';
-import { MAX_STATEMENT_PAGE, type LedgerKind, type StatementRange } from '@seller-console/domain/payments';
+import type { LedgerKind, StatementRange } from '@seller-console/domain/payments';
 import type { FastifyReply } from 'fastify';
 import type pg from 'pg';
 import { inSnapshot } from '../../platform/database/transaction';
-import { csvFile, type CsvRow } from '../../platform/http/csv';
+import { csvFile, EXPORT_BATCH, type CsvRow } from '../../platform/http/csv';
 import type { SellerScope } from '../../platform/seller-scope';
 import { statementLines, statementSummary } from './statement';
 
@@ -36,7 +36,7 @@ export async function statementFile(
   reply: FastifyReply,
 ): Promise<Readable> {
   const { seller } = scope;
-  const query = { ...range, limit: MAX_STATEMENT_PAGE };
+  const query = { ...range, limit: EXPORT_BATCH };
   const [{ openingBalance }, firstPage] = await inSnapshot(pool, (db) =>
     Promise.all([statementSummary({ db, seller }, range), statementLines({ db, seller }, query)]),
   );

@@ -4,6 +4,9 @@ import Papa from 'papaparse';
 
 export type CsvRow = (string | number | null)[];
 
+/** Rows for one batch of a long export. A larger batch outlives V8's young generation, and the heap grows. */
+export const EXPORT_BATCH = 100;
+
 /** Text that a spreadsheet would run as a formula. A plain negative number is left alone. */
 export const FORMULA = /^'*(?!-\d+(\.\d+)?$)[=+\-@\t\r]/;
 
