@@ -15,6 +15,8 @@ export interface Grid {
   rows: GridRow[];
   /** Absent for a workbook. */
   delimiter?: string;
+  /** Set for text that is not Unicode, whose bytes fit several alphabets. */
+  guessedEncoding?: string;
 }
 
 /** The headings are looked for among this many rows, which allows for a title and notes above them. */

@@ -123,11 +123,23 @@ describe('the forms that sheets come in', () => {
     expect(refusal.details).toMatchObject({ headings: [{ title: 'Réf', sample: '007' }, {}, {}, {}] });
 
     const columns = JSON.stringify({ sku: 'Réf', name: 1, unitPrice: 'prix', stock: 'Quantité' });
-    expect(await importSheet(seller, sheet, { columns })).toMatchObject({ rejected: [], notices: [] });
+    expect(await importSheet(seller, sheet, { columns })).toMatchObject({
+      rejected: [],
+      notices: [{ row: 3, message: expect.stringContaining('"Crème"') }],
+    });
     expect(await productsBySku(seller)).toMatchObject({
       '007': { name: 'Crème brûlée à la vanille', unitPrice: '1204.50', stock: 2400 },
       '7': { unitPrice: '3.20', stock: 9 },
     });
+  });
+
+  test('letters that had to be guessed are pointed out as they were read', async () => {
+    const seller = await server.newSeller();
+    const text = lines('SKU,Name,Price,Stock', 'A,Mug,1.00,5', 'B,Piñata,1.00,5');
+    const { notices } = await importSheet(seller, iconv.encode(text, 'windows-1252'));
+    const { name } = (await productsBySku(seller)).B!;
+    expect(notices).toEqual([{ row: 3, message: expect.stringContaining(`If "${name}" is wrong`) }]);
+    expect(await importSheet(await server.newSeller(), text)).toMatchObject({ created: 2, notices: [] });
   });
 
   test('full-width digits and signs', async () => {

@@ -7,6 +7,7 @@ import { sellerRoom } from '../../platform/live';
 import type { SellerScope } from '../../platform/seller-scope';
 import { lockFor, pinSeller, type SellerTransaction } from '../../platform/seller-transaction';
 import { pricesBreakingOffers } from '../offers';
+import { encodingNotice, foreignSignNotice } from './doubts';
 import { readEntry, RowFault, type Entry } from './entries';
 import { tooManyRows, unreadable, type Grid } from './grid';
 import { matchColumns, Vocabulary } from './headings';
@@ -30,6 +31,7 @@ export interface Sheet {
   options: ImportOptions;
   currency: string;
   fileMark: string;
+  guessedEncoding?: string;
 }
 
 /** Notes each row's fault and goes on. It pauses between batches, so that other requests are served meanwhile. */
@@ -77,6 +79,7 @@ export async function readSheet(bytes: Buffer, options: ImportOptions, currency:
     options,
     currency,
     fileMark: hash('sha256', bytes, 'base64url').slice(0, 10),
+    guessedEncoding: grid.guessedEncoding,
   };
 }
 
@@ -114,23 +117,11 @@ async function plan(
   const rejected = [...faults].map(([row, { message }]) => ({ row, message })).sort((a, b) => a.row - b.row);
   const needsDecimalMark = [...faults.values()].some((fault) => fault.needsDecimalMark);
   const report = { ...describeSteps(steps, currency), rejected, needsDecimalMark, layout };
-  report.notices.unshift(...foreignSignNotice(sheet));
+  report.notices.unshift(
+    ...encodingNotice(sheet.entries, sheet.guessedEncoding),
+    ...foreignSignNotice(sheet.entries, currency),
+  );
   return { steps, report };
-}
-
-/** A sign such as $ belongs to many currencies, so a doubtful one is pointed out and not refused. */
-function foreignSignNotice({ entries, currency }: Sheet): ImportReport['notices'] {
-  const format = new Intl.NumberFormat('en', {
-    style: 'currency',
-    currency,
-    currencyDisplay: 'narrowSymbol',
-  });
-  const own = `${currency} ${format.format(0)}`;
-  const entry = entries.find(({ currencySign: sign }) => sign && !own.includes(sign.slice(-1)));
-  if (!entry) return [];
-  return [
-    { row: entry.row, message: `Prices marked ${entry.currencySign} are taken as ${currency}, unconverted.` },
-  ];
 }
 
 export async function previewSheet(scope: SellerScope, sheet: Sheet): Promise<ImportReport> {

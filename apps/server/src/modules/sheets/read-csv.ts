@@ -39,5 +39,5 @@ export function readCsv(bytes: Buffer, isHeading: (title: string) => boolean): G
       addRow(rows, { number, cells: data.map((cell) => cell.trim()) });
     },
   });
-  return { rows, delimiter };
+  return { rows, delimiter, guessedEncoding: encoding.startsWith('UTF') ? undefined : encoding };
 }
