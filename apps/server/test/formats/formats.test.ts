@@ -8,11 +8,12 @@ import { productApi } from '@seller-console/domain/products';
 import { returnApi } from '@seller-console/domain/returns';
 import pg from 'pg';
 import sharp from 'sharp';
-import { expect, test } from 'vitest';
+import { expect, onTestFinished, test } from 'vitest';
 import { apiClient } from '../../src/client/api-client';
-import { migrate, storedFormat } from '../../src/platform/database/migrate';
+import { LATEST_FORMAT, storedFormat } from '../../src/platform/database/migrate';
 import { MIGRATIONS } from '../../src/platform/migrations';
-import { command, dataFolder, serveProcess } from '../support/server-process';
+import { UNDOING } from '../../src/platform/migrations/undoing';
+import { command, dataFolder, serveProcess, type Command, type Environment } from '../support/server-process';
 import { createDatabase } from '../support/test-server';
 
 // Each file is a backup of one `furnishedSeller`, written by the release that brought in its format.
@@ -51,18 +52,41 @@ test.each(Object.keys(MIGRATIONS))(
   },
 );
 
-test('neither backup nor audit migrates a database under an older server', async () => {
+/** A running server whose database is then taken back to format 0001, as the first release's would be. */
+async function olderServer(environment: Environment, pool: pg.Pool): Promise<Command> {
+  const server = await serveProcess(environment);
+  for (const statements of Object.values(UNDOING).reverse()) await pool.query(statements);
+  await pool.query(`delete from kysely_migration where name > '0001'`);
+  return server;
+}
+
+const REFUSED = { status: 1, output: expect.stringContaining('Stop every server') };
+
+test('no command migrates a database under an older server', async () => {
   const environment = { DATA_DIR: await dataFolder(), DATABASE_URL: await createDatabase() };
-  const olderServer = new pg.Pool({ connectionString: environment.DATABASE_URL, idleTimeoutMillis: 0 });
-  await migrate(olderServer, '0001');
+  const pool = new pg.Pool({ connectionString: environment.DATABASE_URL });
+  onTestFinished(() => pool.end());
+  const server = await olderServer(environment, pool);
 
   const backup = path.join(environment.DATA_DIR, 'before-upgrade');
   expect(await command(['backup', backup], environment).ended).toMatchObject({ status: 0 });
-  expect((await command(['audit'], environment).ended).output).toContain('in format 0001 and in use');
-  expect(await storedFormat(olderServer)).toBe('0001');
+  expect(await command(['audit'], environment).ended).toEqual(REFUSED);
+  await expect(serveProcess(environment)).rejects.toThrow('Stop every server');
+  expect(await storedFormat(pool)).toBe('0001');
 
-  await olderServer.end();
-  expect(await command(['audit'], environment).ended).toMatchObject({ status: 0 });
+  server.child.kill('SIGTERM');
+  await server.ended;
+  await Promise.all([serveProcess(environment), serveProcess(environment)]);
+  expect(await storedFormat(pool)).toBe(LATEST_FORMAT);
   const elsewhere = { ...environment, DATABASE_URL: await createDatabase() };
   expect(await command(['restore', backup], elsewhere).ended).toMatchObject({ status: 0 });
+});
+
+test('an older backup is not restored under a running server', async () => {
+  const environment = { DATA_DIR: await dataFolder(), DATABASE_URL: await createDatabase() };
+  const server = await serveProcess(environment);
+  const backup = path.join(import.meta.dirname, '0001.backup');
+  expect(await command(['restore', backup], environment).ended).toEqual(REFUSED);
+  const seller = await server.newSeller();
+  expect(await seller.order([[await seller.product(), 1]])).toMatchObject({ status: 'placed' });
 });

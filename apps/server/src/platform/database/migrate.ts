@@ -9,10 +9,26 @@ export const LATEST_FORMAT = Object.keys(MIGRATIONS).at(-1) as string;
 const fromNewerVersion = (): Error =>
   new OperatorError('This database was written by a newer Seller Console. Upgrade to open it.');
 
-const running =
-  (statements: string) =>
-  async (on: Kysely<unknown>): Promise<void> =>
-    void (await sql.raw(statements).execute(on));
+/**
+ * A server would go on writing its own format into the changed one. It is known by the connection on which it
+ * listens for live events, which one that is only waiting to migrate has yet to open.
+ */
+async function refuseIfServed(db: Kysely<unknown>): Promise<void> {
+  const { rows: servers } = await sql`
+    select from pg_stat_activity
+    where datname = current_database() and query like 'LISTEN "socket.io%'`.execute(db);
+  if (servers.length === 0) return;
+  throw new OperatorError(
+    'This would change the data format under a running server. Stop every server on this database first.',
+  );
+}
+
+function running(statements: string): (on: Kysely<unknown>) => Promise<void> {
+  return async (on) => {
+    await refuseIfServed(on);
+    await sql.raw(statements).execute(on);
+  };
+}
 
 /** Kysely runs the pending migrations in one transaction, under a lock that other starting servers wait on. */
 export async function migrate(pool: pg.Pool, format: string = LATEST_FORMAT): Promise<void> {
