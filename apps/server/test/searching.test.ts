@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { foldCase, type Page } from '@seller-console/domain';
 import { buyerThreadApi, threadApi } from '@seller-console/domain/inbox';
 import { orderApi } from '@seller-console/domain/orders';
@@ -8,12 +9,14 @@ import { sql } from 'kysely';
 import { describe, expect, onTestFinished, test, vi } from 'vitest';
 import { containing } from '../src/platform/database/connection';
 import { isQuickToRead, SAMPLE_ROWS, type List } from '../src/platform/database/searching';
+import { newId } from '../src/platform/ids';
 import { sellerById } from '../src/platform/seller-scope';
 import type { TestSeller } from './support/marketplace';
 import { returnFixtures } from './support/returns';
 import { testServer } from './support/test-server';
 
 vi.mock('../src/platform/database/searching', { spy: true });
+vi.mock('../src/platform/ids', { spy: true });
 
 const server = await testServer();
 const NAMES = [
@@ -43,7 +46,10 @@ async function furnish(seller: TestSeller): Promise<void> {
   }
 }
 
+// The index tells sellers apart by the end of their ids, so these two share all their keys.
+vi.mocked(newId).mockImplementation(() => `${randomUUID().slice(0, 24)}000000000000`);
 const [seller, neighbour] = await Promise.all([server.newSeller(), server.newSeller()]);
+vi.mocked(newId).mockReset();
 await Promise.all([furnish(seller), furnish(neighbour)]);
 
 const fragment = fc
@@ -145,6 +151,14 @@ describe.each([
     }
     expect([await find('ong7'), await find('ght8')]).toEqual([[], [id]]);
   });
+});
+
+test('the two sellers share a part of the index', async () => {
+  const { rows } = await sql`
+    select search_scope(${seller.id}, '') = search_scope(${neighbour.id}, '') as shared`.execute(
+    server.services.db,
+  );
+  expect(rows).toEqual([{ shared: true }]);
 });
 
 test('a search finds every product', () =>
