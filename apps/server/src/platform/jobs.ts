@@ -1,6 +1,6 @@
+import { sql } from 'kysely';
 import type pg from 'pg';
 import { transact } from './database/transaction';
-import { sql } from 'kysely';
 import type { Services } from './services';
 
 /**

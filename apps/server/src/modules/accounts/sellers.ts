@@ -13,6 +13,7 @@ import type { SellerScope } from '../../platform/seller-scope';
 import { lockFor, type SellerTransaction } from '../../platform/seller-transaction';
 import { packedTimeZone } from '../../platform/time-zones';
 import { moveFeatureEnds } from '../featuring';
+import { hasProducts } from '../products';
 import { regroupSales } from '../statistics';
 import type { ProfileColumns, SellersTable } from './tables';
 import { addMember } from './team';
@@ -92,14 +93,8 @@ export async function registerSeller(
   return getSeller(tx);
 }
 
-async function checkCurrencyIsFree({ db, seller }: SellerScope): Promise<void> {
-  const product = await db
-    .selectFrom('products')
-    .select('id')
-    .where('seller_id', '=', seller.id)
-    .limit(1)
-    .executeTakeFirst();
-  if (product) {
+async function checkCurrencyIsFree(scope: SellerScope): Promise<void> {
+  if (await hasProducts(scope)) {
     throw invalidField('currency', 'The currency is fixed once you have a product.', 'currency_fixed');
   }
 }

@@ -8,7 +8,7 @@ import { countLowStock } from '../inventory';
 import { countUnreadNotifications } from '../notifications';
 import { listOrders } from '../orders';
 import { nextPayout } from '../payments';
-import { presentProduct } from '../products';
+import { hasProducts, presentProduct } from '../products';
 import { salesOnDates } from '../statistics';
 
 const RECENT_DAYS = 14;
@@ -34,16 +34,6 @@ async function featuredProducts(scope: SellerScope): Promise<HomeProduct[]> {
     const { id, name, imageIds, unitPrice, stock, lowStock } = presentProduct(row, scope.seller.currency);
     return { id, name, imageIds: imageIds.slice(0, 1), unitPrice, stock, lowStock };
   });
-}
-
-async function hasProducts({ db, seller }: SellerScope): Promise<boolean> {
-  const rows = await db
-    .selectFrom('products')
-    .select('id')
-    .where('seller_id', '=', seller.id)
-    .limit(1)
-    .execute();
-  return rows.length > 0;
 }
 
 export async function readHome(scope: SellerScope): Promise<Home> {

@@ -10,6 +10,7 @@ import { sql, type RawBuilder } from 'kysely';
 import * as z from 'zod';
 import { containing } from '../../platform/database/connection';
 import { readCursor, toPage } from '../../platform/database/paging';
+import { allOf } from '../../platform/database/searching';
 import type { SellerScope } from '../../platform/seller-scope';
 import { unitsInOpenOrders } from './open-orders';
 
@@ -33,7 +34,7 @@ async function readPositions(
     with page as (
       select seller_id, id, name, sku, image_ids, status, stock, stock_level, low_stock_threshold,
         ${URGENCY} as urgency
-      from products where seller_id = ${seller.id} and ${sql.join(filters, sql` and `)}
+      from products where seller_id = ${seller.id} and ${allOf(filters)}
       order by urgency, stock, id limit ${limit}
     )
     select id, name, sku, image_ids[1] as "imageId", status, stock, urgency,

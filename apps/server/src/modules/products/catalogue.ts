@@ -5,6 +5,7 @@ import { sql, type RawBuilder } from 'kysely';
 import * as z from 'zod';
 import type { Db } from '../../platform/database/connection';
 import { pageOfRows, readCursor } from '../../platform/database/paging';
+import { allOf } from '../../platform/database/searching';
 import { sellerById } from '../../platform/seller-scope';
 import { ON_SHELF } from '../featuring';
 import { activeOffers, presentOffer } from '../offers';
@@ -29,7 +30,7 @@ async function readPart(
   const { rows } = await sql<ProductRow>`
     select * from products
     where status = 'active' and seller_id in (select id from sellers where status = 'active')
-      and ${sql.join(conditions, sql` and `)}
+      and ${allOf(conditions)}
     order by ${order} limit ${query.limit + 1}`.execute(db);
   return featured ? rows : rows.map((row) => ({ ...row, featured_position: null }));
 }

@@ -1,3 +1,3 @@
 export { listCatalogue } from './catalogue';
-export { lockProduct, presentProduct, readProduct } from './queries';
+export { hasProducts, lockProduct, presentProduct, readProduct } from './queries';
 export type { ProductRow } from './tables';

@@ -70,6 +70,16 @@ export async function getProduct(scope: SellerScope, productId: string): Promise
   return presentProduct(await readProduct(scope, productId), scope.seller.currency);
 }
 
+export async function hasProducts({ db, seller }: SellerScope): Promise<boolean> {
+  const rows = await db
+    .selectFrom('products')
+    .select('id')
+    .where('seller_id', '=', seller.id)
+    .limit(1)
+    .execute();
+  return rows.length > 0;
+}
+
 /** Shorter words are in most names, so a list soon fills by reading it in order. */
 const SHORTEST_INDEXED_WORD = 3;
 

@@ -56,7 +56,8 @@ export async function isQuickToRead(
 
 /**
  * A condition for an index of suffixes. It holds for all the rows that contain every word, and for a few more,
- * so test the text and the seller again. A word may begin with a space. `part` names a part of the seller's keys, for the row and as wanted.
+ * so test the text and the seller again. A word may begin with a space. `part` names a part of the seller's keys,
+ * for the row and as wanted.
  */
 export function mayContain(
   { seller }: SellerScope,
