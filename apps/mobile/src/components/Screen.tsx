@@ -86,17 +86,6 @@ export function Screen({
   );
 }
 
-/** A list beside the record chosen in it, for a desktop. */
-export function SplitView({ list, detail }: { list: ReactNode; detail: ReactNode }): ReactElement {
-  const styles = useStyles();
-  return (
-    <Row gap="lg" align="stretch" grow style={styles.split}>
-      <Box style={styles.listPane}>{list}</Box>
-      <Box style={styles.fill}>{detail}</Box>
-    </Row>
-  );
-}
-
 const useStyles = themedStyles((theme) => ({
   page: { flex: 1, backgroundColor: theme.page },
   column: { flex: 1, width: '100%', maxWidth: size.page, alignSelf: 'center' },
@@ -110,6 +99,4 @@ const useStyles = themedStyles((theme) => ({
     borderTopWidth: 1,
     borderColor: theme.border,
   },
-  split: { paddingHorizontal: space.xl },
-  listPane: { width: '42%', maxWidth: size.listPane },
 }));

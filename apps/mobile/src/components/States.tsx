@@ -34,34 +34,17 @@ export function EmptyState(props: {
   );
 }
 
-function Skeleton({ rows = 4, height = 84 }: { rows?: number; height?: number }): ReactElement {
+const FADING = [0.7, 0.58, 0.46, 0.34];
+
+function Skeleton(): ReactElement {
   const { t } = useTranslation();
   const backgroundColor = useTheme().border;
   return (
     <Column role="progressbar" aria-label={t('common.loading')}>
-      {Array.from({ length: rows }, (_, row) => (
-        <View
-          key={row}
-          style={{ height, backgroundColor, borderRadius: radius.card, opacity: 0.7 - row * 0.12 }}
-        />
+      {FADING.map((opacity) => (
+        <View key={opacity} style={{ height: 84, backgroundColor, borderRadius: radius.card, opacity }} />
       ))}
     </Column>
-  );
-}
-
-export function ProgressBar({ label, share }: { label: string; share: number }): ReactElement {
-  const theme = useTheme();
-  const percent = Math.round(Math.min(1, Math.max(0, share)) * 100);
-  const bar = { height: 6, borderRadius: radius.pill };
-  return (
-    <View
-      role="progressbar"
-      aria-label={label}
-      aria-valuenow={percent}
-      style={[bar, { backgroundColor: theme.border }]}
-    >
-      <View style={[bar, { width: `${percent}%`, backgroundColor: theme.chart }]} />
-    </View>
   );
 }
 

@@ -3,7 +3,7 @@ import { ScrollView } from 'react-native';
 import { space } from '@/constants/theme';
 import { useLayout } from '@/hooks/useLayout';
 import { List } from './List';
-import { SplitView } from './Screen';
+import { SplitView } from './SplitView';
 import { Column } from './Stack';
 import { Text } from './Text';
 

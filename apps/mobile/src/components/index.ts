@@ -1,21 +1,19 @@
-// All of these load with Home. List and Bound bring large libraries, so they are imported from their own files.
+// All of these load with Home. What Home does not need is imported from its own file or folder.
 export { AfterPaint } from './AfterPaint';
 export { Button, IconButton } from './Button';
-export { Card, Fact, Figure, LinkRow, Notice } from './Card';
-export { Checkbox, Chips, Segments, Toggle, type Option } from './Choices';
+export { Card } from './Card';
 export { confirm } from './Confirm';
-export { DateField } from './fields/DateField';
-export { Field } from './fields/Field';
-export { AmountField, QuantityField } from './fields/NumberFields';
-export { SelectField } from './fields/SelectField';
-export { SearchField, TextField } from './fields/TextField';
+export { Fact } from './Fact';
+export { Figure } from './Figure';
 export { Icon, IconTile, type IconName } from './Icon';
+export { LinkRow } from './LinkRow';
 export { Logo } from './Logo';
+export { Notice } from './Notice';
 export { Badge, ORDER_TONES, Pill } from './Pill';
 export { Box } from './primitives';
-export { Screen, SplitView } from './Screen';
+export { Screen } from './Screen';
 export { Sheet } from './sheet/Sheet';
 export { Column, Divider, Row } from './Stack';
-export { EmptyState, Loaded, Missing, ProgressBar } from './States';
+export { EmptyState, Loaded, Missing } from './States';
 export { Tappable } from './Tappable';
 export { Text } from './Text';

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { Chips, type Option } from '../Choices';
+import { Chips, type Option } from '../choices';
 import { Column } from '../Stack';
 import { TextField, type TextFieldProps } from './TextField';
 

@@ -2,7 +2,7 @@ import { foldCase } from '@seller-console/domain/core';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { size } from '@/constants/theme';
-import type { Option } from '../Choices';
+import type { Option } from '../choices';
 import { Icon } from '../Icon';
 import { Sheet } from '../sheet/Sheet';
 import { Column } from '../Stack';

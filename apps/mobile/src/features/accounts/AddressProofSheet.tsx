@@ -4,7 +4,7 @@ import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Button, Sheet } from '@/components';
-import { Bound, showRefusal } from '@/components/fields/Bound';
+import { Bound, showRefusal } from '@/components/fields';
 import { useAction } from '@/hooks/useAction';
 import { toast } from '@/services/toast';
 import { CodeSender } from './CodeSender';

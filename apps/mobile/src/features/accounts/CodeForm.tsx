@@ -4,7 +4,7 @@ import { useState, type ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Button, Text } from '@/components';
-import { Bound } from '@/components/fields/Bound';
+import { Bound } from '@/components/fields';
 import { api } from '@/services/api';
 import { signIn, tokenDelivery } from '@/services/session';
 import { CodeSender } from './CodeSender';

@@ -1,12 +1,8 @@
-import { COUNTRY_CODES, countryName } from '@seller-console/domain';
 import { useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button, Column, SelectField, Text } from '@/components';
+import { Button, Column, Text } from '@/components';
+import { COUNTRIES, SelectField } from '@/components/fields';
 import { locateCountry } from '@/services/location';
-
-const COUNTRIES = COUNTRY_CODES.map((value) => ({ value, label: countryName(value) })).sort((a, b) =>
-  a.label.localeCompare(b.label),
-);
 
 interface CountryFieldProps {
   value: string;

@@ -2,9 +2,9 @@ import { CODE_DIGITS } from '@seller-console/domain/accounts';
 import { useState, type ComponentProps, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Field, IconButton, TextField } from '@/components';
+import { IconButton } from '@/components';
+import { Field, TextField, useFieldStyles } from '@/components/fields';
 import { BareInput } from '@/components/fields/BareInput';
-import { useFieldStyles } from '@/components/fields/Field';
 import { size } from '@/constants/theme';
 
 type Props = Omit<ComponentProps<typeof TextField>, 'label'> & { label?: string };

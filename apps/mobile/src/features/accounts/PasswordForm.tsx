@@ -4,7 +4,7 @@ import { useRef, type ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import type { TextInput } from 'react-native';
-import { Bound } from '@/components/fields/Bound';
+import { Bound } from '@/components/fields';
 import { api } from '@/services/api';
 import { signIn, tokenDelivery } from '@/services/session';
 import { PasswordField, UsernameField, type AddressProps } from './CredentialFields';

@@ -5,7 +5,7 @@ import { useEffect, useRef, type ReactElement } from 'react';
 import { useForm, type UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Button, Divider, Notice, Row, Text } from '@/components';
-import { showRefusal } from '@/components/fields/Bound';
+import { showRefusal } from '@/components/fields';
 import { OfflineBanner } from '@/components/OfflineBanner';
 import { useAction } from '@/hooks/useAction';
 import { reloadAccount, signOut } from '@/services/session';

@@ -1,7 +1,8 @@
 import { placeApi } from '@seller-console/domain/accounts';
 import { useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button, Column, SelectField } from '@/components';
+import { Button, Column } from '@/components';
+import { SelectField } from '@/components/fields';
 import { useApi } from '@/hooks/useApi';
 
 interface TimeZoneFieldProps {

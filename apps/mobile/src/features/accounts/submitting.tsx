@@ -2,7 +2,7 @@ import { Refusal } from '@seller-console/domain';
 import type { ReactElement } from 'react';
 import { useFormState, type Control, type FieldValues, type UseFormReturn } from 'react-hook-form';
 import { Button, Notice } from '@/components';
-import { showRefusal } from '@/components/fields/Bound';
+import { showRefusal } from '@/components/fields';
 import { messageOf } from '@/services/i18n';
 
 /** Validates, then runs `work`. A failure goes beside its fields or, if it names none, to `Submit`. */

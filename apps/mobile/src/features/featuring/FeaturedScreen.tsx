@@ -3,7 +3,9 @@ import type { Product } from '@seller-console/domain/products';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView } from 'react-native';
-import { Button, Column, IconButton, Loaded, Row, Screen, Segments } from '@/components';
+import { Column, Loaded, Row, Screen } from '@/components';
+import { Segments } from '@/components/choices';
+import { HeaderButton } from '@/components/ScreenButtons';
 import { space } from '@/constants/theme';
 import { AdjustStockSheet } from '@/features/inventory';
 import { ProductPicker } from '@/features/products';
@@ -24,7 +26,7 @@ type Task = { kind: 'add' } | { kind: RowTask; product: ShelfProduct };
 
 export default function FeaturedScreen(): ReactElement {
   const { t } = useTranslation();
-  const { wide, desktop, gutter } = useLayout();
+  const { desktop, gutter } = useLayout();
   const shelf = useShelf();
   const { add: newcomerId } = useParams<'Featured'>();
   const setParams = useSetParams<'Featured'>();
@@ -69,7 +71,7 @@ export default function FeaturedScreen(): ReactElement {
       level="section"
       icon="star-outline"
       body="fill"
-      actions={wide ? <Button kind="accent" {...add} /> : <IconButton kind="accent" {...add} />}
+      actions={<HeaderButton kind="accent" {...add} />}
       overlap={!desktop && tabs}
     >
       <Row gap="none" align="stretch" grow>

@@ -1,3 +1,2 @@
 export { FeaturedToggle } from './FeaturedToggle';
 export { useFeatureProducts } from './useFeatureProducts';
-export { StockFlag } from './StockFlag';

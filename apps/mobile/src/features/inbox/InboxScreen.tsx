@@ -1,8 +1,11 @@
 import { threadApi, threadFilter } from '@seller-console/domain/inbox';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Column, EmptyState, Screen, SearchField, Segments, SplitView } from '@/components';
+import { Column, EmptyState, Screen } from '@/components';
+import { Segments } from '@/components/choices';
+import { SearchField } from '@/components/fields';
 import { List } from '@/components/List';
+import { SplitView } from '@/components/SplitView';
 import { space } from '@/constants/theme';
 import { useApi, useApiList } from '@/hooks/useApi';
 import { useLayout } from '@/hooks/useLayout';

@@ -1,25 +1,22 @@
 import { threadApi } from '@seller-console/domain/inbox';
-import type { ComponentProps, ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '@/components';
 import { useAction } from '@/hooks/useAction';
 import { open } from '@/services/navigation';
 import { addToDraft } from './stores';
 
-interface Props extends Partial<Pick<ComponentProps<typeof Button>, 'label' | 'kind' | 'grow'>> {
+interface Props {
   orderId: string;
   /** Ready text for the reply box. The seller still sends it. */
   draft?: string;
-  /** Called as the thread opens, for closing a sheet that holds the button. */
-  onOpen?(): void;
 }
 
-export function MessageBuyerButton({ orderId, draft, onOpen, ...button }: Props): ReactElement {
+export function MessageBuyerButton({ orderId, draft }: Props): ReactElement {
   const { t } = useTranslation();
   const openThread = useAction(threadApi.openForOrder, {
     onSuccess({ id }) {
       if (draft) addToDraft(id, draft);
-      onOpen?.();
       open('Thread', { id });
     },
   });
@@ -31,7 +28,6 @@ export function MessageBuyerButton({ orderId, draft, onOpen, ...button }: Props)
       writes="member"
       busy={openThread.isPending}
       onPress={() => openThread.mutate({ body: { orderId } })}
-      {...button}
     />
   );
 }

@@ -8,7 +8,7 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { TextInput } from 'react-native';
 import { Column, IconButton, Notice, Row, Text } from '@/components';
-import { useFieldStyles } from '@/components/fields/Field';
+import { useFieldStyles } from '@/components/fields';
 import { radius, space } from '@/constants/theme';
 import { useFormat } from '@/hooks/useFormat';
 import { themedStyles, useTheme } from '@/hooks/useTheme';

@@ -1,73 +1,10 @@
-import { zodResolver } from '@hookform/resolvers/zod';
-import { savedReplyApi, savedReplyFields, type SavedReply } from '@seller-console/domain/inbox';
+import { savedReplyApi, type SavedReply } from '@seller-console/domain/inbox';
 import { useState, type ReactElement } from 'react';
-import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { Button, confirm, IconButton, Loaded, Row, Sheet, Tappable, Text, TextField } from '@/components';
-import { Bound, showRefusal } from '@/components/fields/Bound';
+import { Button, IconButton, Loaded, Row, Sheet, Tappable, Text } from '@/components';
 import { size } from '@/constants/theme';
-import { useAction } from '@/hooks/useAction';
 import { useApi } from '@/hooks/useApi';
-import { mayDiscard } from '@/hooks/useUnsavedChanges';
-
-function SavedReplyEditor({ reply, onDone }: { reply: Partial<SavedReply>; onDone(): void }): ReactElement {
-  const { t } = useTranslation();
-  const { id, title = '', body = '' } = reply;
-  const form = useForm({ resolver: zodResolver(savedReplyFields), defaultValues: { title, body } });
-  const { isDirty } = form.formState;
-  const outcome = { onSuccess: onDone, onError: (error: Error) => showRefusal(form, error) };
-  const create = useAction(savedReplyApi.create, outcome);
-  const update = useAction(savedReplyApi.update, outcome);
-  const remove = useAction(savedReplyApi.remove, outcome);
-  const save = form.handleSubmit((fields) =>
-    id ? update.mutate({ params: { id }, body: fields }) : create.mutate({ body: fields }),
-  );
-
-  async function askToRemove(id: string): Promise<void> {
-    const question = {
-      title: t('inbox.saved.removeTitle'),
-      message: t('inbox.saved.removeMessage', { title }),
-    };
-    if (await confirm({ ...question, confirmLabel: t('inbox.saved.remove'), danger: true }))
-      remove.mutate({ params: { id } });
-  }
-
-  async function close(): Promise<void> {
-    if (!isDirty || (await mayDiscard())) onDone();
-  }
-
-  const buttons = (
-    <>
-      {id && (
-        <Button
-          kind="danger"
-          label={t('inbox.saved.remove')}
-          writes="member"
-          onPress={() => askToRemove(id)}
-        />
-      )}
-      <Button
-        grow
-        label={t('common.save')}
-        writes="member"
-        busy={create.isPending || update.isPending}
-        onPress={save}
-      />
-    </>
-  );
-  return (
-    <Sheet visible title={t(id ? 'inbox.saved.editing' : 'inbox.saved.add')} onClose={close} footer={buttons}>
-      <Bound control={form.control} name="title">
-        {(field) => <TextField label={t('inbox.saved.name')} {...field} />}
-      </Bound>
-      <Bound control={form.control} name="body">
-        {(field) => (
-          <TextField multiline label={t('inbox.saved.text')} hint={t('inbox.saved.hint')} {...field} />
-        )}
-      </Bound>
-    </Sheet>
-  );
-}
+import { SavedReplyEditor } from './SavedReplyEditor';
 
 export function SavedRepliesSheet({
   onChoose,

@@ -1,7 +1,9 @@
 import { inventoryApi } from '@seller-console/domain/inventory';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button, EmptyState, Screen, SearchField, Segments } from '@/components';
+import { Button, EmptyState, Screen } from '@/components';
+import { Segments } from '@/components/choices';
+import { SearchField } from '@/components/fields';
 import { List } from '@/components/List';
 import { SheetButtons } from '@/features/sheets';
 import { useApi, useApiList } from '@/hooks/useApi';

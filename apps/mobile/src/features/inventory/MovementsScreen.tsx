@@ -6,12 +6,12 @@ import {
 } from '@seller-console/domain/inventory';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button, Card, Column, Divider, EmptyState, IconButton, Row, Screen, Text } from '@/components';
+import { Card, Column, Divider, EmptyState, IconButton, Row, Screen, Text } from '@/components';
+import { FooterButton } from '@/components/ScreenButtons';
 import { SummaryAndList } from '@/components/SummaryAndList';
 import { MediaImage } from '@/features/media';
 import { useApi, useApiList } from '@/hooks/useApi';
 import { useFormat } from '@/hooks/useFormat';
-import { useLayout } from '@/hooks/useLayout';
 import { open, useParams } from '@/services/navigation';
 import { AdjustStockSheet } from './AdjustStockSheet';
 import { MovementRow } from './MovementRow';
@@ -58,7 +58,6 @@ function Summary({ position }: { position: StockPosition }): ReactElement {
 
 export default function MovementsScreen(): ReactElement {
   const { t } = useTranslation();
-  const { wide } = useLayout();
   const { productId } = useParams<'Movements'>();
   const params = { id: productId };
   const position = useApi(inventoryApi.get, { params }).data;
@@ -79,8 +78,7 @@ export default function MovementsScreen(): ReactElement {
       }
       footer={
         position && (
-          <Button
-            grow={!wide}
+          <FooterButton
             label={t('inventory.sheet.title')}
             writes="owner"
             onPress={() => setAdjusting(true)}

@@ -1,6 +1,8 @@
 import { useEffect, useRef, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button, Column, Field, IconButton, ProgressBar, Row, Text } from '@/components';
+import { Button, Column, IconButton, Row, Text } from '@/components';
+import { Field } from '@/components/fields';
+import { ProgressBar } from '@/components/ProgressBar';
 import { size, space } from '@/constants/theme';
 import type { Writer } from '@/hooks/usePermissions';
 import { themedStyles } from '@/hooks/useTheme';

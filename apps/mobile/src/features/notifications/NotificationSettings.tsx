@@ -1,7 +1,8 @@
 import { notificationApi, notificationKind } from '@seller-console/domain/notifications';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Card, Loaded, Toggle } from '@/components';
+import { Card, Loaded } from '@/components';
+import { Toggle } from '@/components/choices';
 import { useAction } from '@/hooks/useAction';
 import { keyOf, useApi } from '@/hooks/useApi';
 import { queryClient } from '@/services/query-cache';

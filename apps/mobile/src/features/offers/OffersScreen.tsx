@@ -2,8 +2,9 @@ import { offerApi } from '@seller-console/domain/offers';
 import { productApi } from '@seller-console/domain/products';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button, EmptyState, Screen } from '@/components';
+import { EmptyState, Screen } from '@/components';
 import { List } from '@/components/List';
+import { FooterButton } from '@/components/ScreenButtons';
 import { useApi, useApiList } from '@/hooks/useApi';
 import { useFormat } from '@/hooks/useFormat';
 import { useLayout } from '@/hooks/useLayout';
@@ -20,8 +21,7 @@ export default function OffersScreen(): ReactElement {
   const offers = useApiList(offerApi.list, { params });
   const [creating, setCreating] = useState(false);
   const add = product && product.status !== 'archived' && (
-    <Button
-      grow={!wide}
+    <FooterButton
       kind={wide ? 'accent' : 'primary'}
       icon="add"
       label={t('offers.new')}

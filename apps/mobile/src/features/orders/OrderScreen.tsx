@@ -7,7 +7,8 @@ import { useApi } from '@/hooks/useApi';
 import { useLayout } from '@/hooks/useLayout';
 import { useParams } from '@/services/navigation';
 import { OrderActions } from './detail/OrderActions';
-import { OrderBody, OrderProgress } from './detail/OrderBody';
+import { OrderBody } from './detail/OrderBody';
+import { OrderProgress } from './detail/OrderProgress';
 import { useOrderWork } from './useOrderWork';
 
 /** On a shorter screen the progress card scrolls away with the rest. */

@@ -2,37 +2,30 @@ import { OVERDUE_AFTER_DAYS, paymentApi, payoutApi } from '@seller-console/domai
 import type { PaymentsSummary, Payout } from '@seller-console/domain/payments';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button, Card, EmptyState, Figure, LinkRow, Missing, Pill, Row, Screen } from '@/components';
+import { Button, Card, EmptyState, LinkRow, Missing, Pill, Row, Screen } from '@/components';
 import { SummaryAndList } from '@/components/SummaryAndList';
 import { useApi, useApiList } from '@/hooks/useApi';
 import { useFormat } from '@/hooks/useFormat';
 import { useLayout } from '@/hooks/useLayout';
 import { open } from '@/services/navigation';
 import { BalanceBridge } from './BalanceBridge';
+import { BalanceFigure } from './BalanceFigure';
 import { MissingAccount } from './MissingAccount';
 import { MoneyRow } from './MoneyRow';
 import { NextPayoutCard } from './NextPayoutCard';
 import { PAYOUT_LOOKS } from './payout-looks';
 
-const FIGURES = [
-  { name: 'balance', icon: 'wallet-outline', tone: 'orange' },
-  { name: 'earnings', icon: 'trending-up-outline', tone: 'green' },
-  { name: 'paidOut', icon: 'business-outline', tone: 'navy' },
-] as const;
+const FIGURES = ['balance', 'earnings', 'paidOut'] as const;
 
 function HeadFigures({ summary }: { summary: PaymentsSummary }): ReactElement {
-  const { t } = useTranslation();
-  const format = useFormat();
   const { wide, desktop } = useLayout();
   return (
     <Row wrap align="stretch" gap={wide ? 'md' : 'sm'}>
-      {FIGURES.slice(0, desktop ? 3 : 2).map(({ name, icon, tone }) => (
-        <Figure
+      {FIGURES.slice(0, desktop ? 3 : 2).map((name) => (
+        <BalanceFigure
           key={name}
-          label={t(`payments.${name}`)}
-          value={format.money(summary[name])}
-          icon={wide ? icon : undefined}
-          tone={tone}
+          name={name}
+          amount={summary[name]}
           style={desktop ? { flexBasis: 0 } : { minWidth: '48%' }}
         />
       ))}

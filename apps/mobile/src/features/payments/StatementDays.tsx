@@ -3,7 +3,9 @@ import type { StatementRange } from '@seller-console/domain/payments';
 import { periodStart } from '@seller-console/domain/statistics';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Card, Column, DateField, Row, Segments } from '@/components';
+import { Card, Column, Row } from '@/components';
+import { Segments } from '@/components/choices';
+import { DateField } from '@/components/fields';
 import { useSeller } from '@/services/session-store';
 
 const PRESETS = ['thisMonth', 'lastMonth', 'thisYear', 'lastYear'] as const;

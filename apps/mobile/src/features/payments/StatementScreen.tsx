@@ -3,12 +3,12 @@ import { statementApi, statementRange } from '@seller-console/domain/payments';
 import type { LedgerKind, Statement, StatementLine } from '@seller-console/domain/payments';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button, Card, Divider, EmptyState, Screen, Text, type IconName } from '@/components';
+import { Card, Divider, EmptyState, Screen, Text, type IconName } from '@/components';
+import { FooterButton } from '@/components/ScreenButtons';
 import { SummaryAndList } from '@/components/SummaryAndList';
 import type { ToneName } from '@/constants/theme';
 import { useApi, useApiList } from '@/hooks/useApi';
 import { useFormat } from '@/hooks/useFormat';
-import { useLayout } from '@/hooks/useLayout';
 import { useTask } from '@/hooks/useTask';
 import { open } from '@/services/navigation';
 import { useSeller } from '@/services/session-store';
@@ -67,7 +67,6 @@ function LineRow({ line }: { line: StatementLine }): ReactElement {
 export default function StatementScreen(): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
-  const { wide } = useLayout();
   const { businessName, timeZone } = useSeller();
   const [range, setRange] = useState(() => presetRange('thisMonth', timeZone));
   const { error, success: enabled } = statementRange.safeParse(range);
@@ -76,14 +75,14 @@ export default function StatementScreen(): ReactElement {
 
   const saving = useTask(() => exportStatement(range));
   const printing = useTask(() => printStatement(range, businessName, format));
-  const button = { grow: !wide, disabled: !enabled, writes: 'anyone' } as const;
+  const button = { disabled: !enabled, writes: 'anyone' } as const;
   return (
     <Screen
       title={t('payments.statement.title')}
       body="fill"
       footer={
         <>
-          <Button
+          <FooterButton
             {...button}
             kind="outline"
             icon="print-outline"
@@ -91,7 +90,7 @@ export default function StatementScreen(): ReactElement {
             busy={printing.busy}
             onPress={printing.start}
           />
-          <Button
+          <FooterButton
             {...button}
             icon="download-outline"
             label={t('payments.statement.export')}

@@ -1,29 +1,14 @@
-import { categoryApi, MAX_PRODUCT_IMAGES, type Product } from '@seller-console/domain/products';
+import { categoryApi, MAX_PRODUCT_IMAGES } from '@seller-console/domain/products';
 import type { ReactElement } from 'react';
 import type { Control } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import {
-  AmountField,
-  Card,
-  Column,
-  Divider,
-  IconTile,
-  LinkRow,
-  QuantityField,
-  Row,
-  SelectField,
-  Text,
-  TextField,
-} from '@/components';
-import { Bound } from '@/components/fields/Bound';
-import { FeaturedToggle } from '@/features/featuring';
+import { Card, Column, Row } from '@/components';
+import { AmountField, Bound, QuantityField, SelectField, TextField } from '@/components/fields';
 import { PhotoField } from '@/features/media';
 import { useApi } from '@/hooks/useApi';
 import { useFormat } from '@/hooks/useFormat';
-import { open } from '@/services/navigation';
 import { useSeller } from '@/services/session-store';
 import type { FormValues } from './product-form';
-import { StatusPill } from './ProductPills';
 
 interface CardProps {
   control: Control<FormValues>;
@@ -141,47 +126,6 @@ export function PhotosCard(
           />
         )}
       </Bound>
-    </Card>
-  );
-}
-
-/** What takes effect at once, with no save. */
-export function SellingCard({ product }: { product: Product }): ReactElement {
-  const { t } = useTranslation();
-  const productId = product.id;
-  return (
-    <Card>
-      <Row>
-        <StatusPill status={product.status} />
-        <Text variant="caption" grow>
-          {t(`products.editor.statusHint.${product.status}`)}
-        </Text>
-      </Row>
-      <Divider />
-      {product.status === 'active' && (
-        <Row gap="md">
-          <IconTile name="star-outline" tone="amber" />
-          <Column gap="none" grow>
-            <Text variant="strong">{t('products.editor.featured')}</Text>
-            <Text variant="caption">{t('products.editor.featuredHint')}</Text>
-          </Column>
-          <FeaturedToggle product={product} />
-        </Row>
-      )}
-      <LinkRow
-        icon="pricetags-outline"
-        tone="orange"
-        title={t('offers.title')}
-        subtitle={t('products.editor.offersHint')}
-        onPress={() => open('Offers', { productId })}
-      />
-      <LinkRow
-        icon="layers-outline"
-        tone="blue"
-        title={t('products.editor.history')}
-        subtitle={t('products.editor.historyHint')}
-        onPress={() => open('Movements', { productId })}
-      />
     </Card>
   );
 }

@@ -2,8 +2,9 @@ import { Refusal } from '@seller-console/domain';
 import { productAllows, productApi, type Product } from '@seller-console/domain/products';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button, Column, Notice, Screen } from '@/components';
-import { showRefusal } from '@/components/fields/Bound';
+import { Column, Notice, Screen } from '@/components';
+import { showRefusal } from '@/components/fields';
+import { FooterButton } from '@/components/ScreenButtons';
 import { SideBySide } from '@/components/SideBySide';
 import { useAction } from '@/hooks/useAction';
 import { keyOf } from '@/hooks/useApi';
@@ -14,8 +15,9 @@ import { open, useSetParams } from '@/services/navigation';
 import { queryClient } from '@/services/query-cache';
 import { toast } from '@/services/toast';
 import { DeleteButton } from './DeleteButton';
-import { DetailsCard, PhotosCard, PricingCard, SellingCard } from './EditorCards';
+import { DetailsCard, PhotosCard, PricingCard } from './EditorCards';
 import type { FormValues } from './product-form';
+import { SellingCard } from './SellingCard';
 import { useProductForm } from './useProductForm';
 
 const STATUS_CHANGES = ['publish', 'pause', 'restore'] as const;
@@ -23,7 +25,7 @@ const STATUS_CHANGES = ['publish', 'pause', 'restore'] as const;
 /** Without a product, it makes one. A change of status saves the form first. */
 export function ProductEditor({ product }: { product?: Product }): ReactElement {
   const { t } = useTranslation();
-  const { desktop, wide } = useLayout();
+  const { desktop } = useLayout();
   const setParams = useSetParams<'ProductEditor'>();
   const { form, unsaved, stockDelta, store } = useProductForm(product);
   const [uploading, setUploading] = useState(false);
@@ -59,7 +61,6 @@ export function ProductEditor({ product }: { product?: Product }): ReactElement 
   }
 
   const submit = (withStatus: boolean) => ({
-    grow: !wide,
     writes: 'owner' as const,
     disabled: uploading || form.formState.isSubmitting || (!withStatus && product !== undefined && !unsaved),
     onPress: form.handleSubmit((values) => save(values, withStatus), pointAtFaults),
@@ -73,8 +74,8 @@ export function ProductEditor({ product }: { product?: Product }): ReactElement 
   // Keyed, so that a button never changes its meaning while it has the focus.
   const footer = (
     <>
-      <Button key={lesser.label} kind="outline" {...lesser} />
-      <Button key={main.label} {...main} />
+      <FooterButton key={lesser.label} kind="outline" {...lesser} />
+      <FooterButton key={main.label} {...main} />
     </>
   );
 

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button, Column, EmptyState, IconButton, Row } from '@/components';
+import { Button, Column, EmptyState, Row } from '@/components';
+import { HeaderButton } from '@/components/ScreenButtons';
 import { useLayout } from '@/hooks/useLayout';
 import { open } from '@/services/navigation';
 
@@ -13,12 +14,11 @@ const importing = {
 
 export function HeaderActions(): ReactElement {
   const { t } = useTranslation();
-  const { wide, desktop } = useLayout();
-  const Add = wide ? Button : IconButton;
+  const { desktop } = useLayout();
   return (
     <>
-      {desktop && <Button kind="header" label={t('sheets.import')} {...importing} />}
-      <Add kind="accent" label={t('products.add')} {...adding} />
+      {desktop && <HeaderButton label={t('sheets.import')} {...importing} />}
+      <HeaderButton kind="accent" label={t('products.add')} {...adding} />
     </>
   );
 }

@@ -1,7 +1,9 @@
 import { productApi, type Product, type ProductStatus } from '@seller-console/domain/products';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button, Loaded, SearchField, Sheet, Tappable, Text } from '@/components';
+import { Loaded, Sheet, Tappable, Text } from '@/components';
+import { SearchField } from '@/components/fields';
+import { ShowMore } from '@/components/ShowMore';
 import { PictureLine } from '@/features/media';
 import { useApiList } from '@/hooks/useApi';
 import { useFormat } from '@/hooks/useFormat';
@@ -56,14 +58,7 @@ function Matches({ status, featured, none, onPick }: PickerProps): ReactElement 
           )
         }
       </Loaded>
-      {products.hasNextPage && (
-        <Button
-          kind="plain"
-          label={t('products.showMore')}
-          busy={products.isFetchingNextPage}
-          onPress={() => products.fetchNextPage()}
-        />
-      )}
+      <ShowMore list={products} />
     </>
   );
 }

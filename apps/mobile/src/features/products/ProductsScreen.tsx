@@ -1,7 +1,9 @@
 import { categoryApi, productApi, type Product } from '@seller-console/domain/products';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button, Checkbox, Chips, Row, Screen, SearchField } from '@/components';
+import { Button, Row, Screen } from '@/components';
+import { Checkbox, Chips } from '@/components/choices';
+import { SearchField } from '@/components/fields';
 import { List } from '@/components/List';
 import { FeaturedToggle } from '@/features/featuring';
 import { useApi, useApiList } from '@/hooks/useApi';

@@ -2,9 +2,8 @@ import { MAX_PAGE } from '@seller-console/domain';
 import { productApi } from '@seller-console/domain/products';
 import { useEffect, useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button } from '@/components';
+import { FooterButton } from '@/components/ScreenButtons';
 import { useFeatureProducts } from '@/features/featuring';
-import { useLayout } from '@/hooks/useLayout';
 import { useTask } from '@/hooks/useTask';
 import { api } from '@/services/api';
 import { refreshTopics } from '@/services/query-cache';
@@ -20,8 +19,7 @@ export function FeatureButtons({ chosen, onChoose }: SelectionProps): ReactEleme
   const { t } = useTranslation();
   const feature = useFeatureProducts();
   return (
-    <Button
-      grow={!useLayout().wide}
+    <FooterButton
       icon="star"
       label={t('products.select.feature', { count: chosen.length })}
       writes="owner"
@@ -49,7 +47,6 @@ async function draftsMatching(q: string): Promise<string[]> {
 export function PublishButtons(props: SelectionProps & { q: string; onPublished(): void }): ReactElement {
   const { chosen, onChoose, q, onPublished } = props;
   const { t } = useTranslation();
-  const grow = !useLayout().wide;
   const [done, setDone] = useState<number>();
   const selectAll = useTask(async () => onChoose(await draftsMatching(q)));
   const stopped = useRef(false);
@@ -82,8 +79,7 @@ export function PublishButtons(props: SelectionProps & { q: string; onPublished(
   const total = chosen.length;
   return (
     <>
-      <Button
-        grow={grow}
+      <FooterButton
         kind="outline"
         writes="owner"
         label={t('products.select.all')}
@@ -91,8 +87,7 @@ export function PublishButtons(props: SelectionProps & { q: string; onPublished(
         disabled={busy}
         onPress={selectAll.start}
       />
-      <Button
-        grow={grow}
+      <FooterButton
         writes="owner"
         label={
           busy

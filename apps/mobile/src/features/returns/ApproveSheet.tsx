@@ -1,7 +1,8 @@
 import { MAX_INSTRUCTIONS_LENGTH, refundSettingsApi, returnApi } from '@seller-console/domain/returns';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button, Sheet, TextField } from '@/components';
+import { Button, Sheet } from '@/components';
+import { TextField } from '@/components/fields';
 import { useAction } from '@/hooks/useAction';
 import { useApi } from '@/hooks/useApi';
 import { toast } from '@/services/toast';

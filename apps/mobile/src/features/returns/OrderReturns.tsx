@@ -1,7 +1,8 @@
 import { returnApi } from '@seller-console/domain/returns';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button, Card, Column, Divider } from '@/components';
+import { Card, Column, Divider } from '@/components';
+import { ShowMore } from '@/components/ShowMore';
 import { useApiList } from '@/hooks/useApi';
 import { open } from '@/services/navigation';
 import { RefundLine, ReturnLink } from './ReturnLines';
@@ -22,14 +23,7 @@ export function OrderReturns({ orderId }: { orderId: string }): ReactElement | n
           ))}
         </Column>
       ))}
-      {list.hasNextPage && (
-        <Button
-          kind="plain"
-          label={t('returns.showMore')}
-          busy={list.isFetchingNextPage}
-          onPress={() => list.fetchNextPage()}
-        />
-      )}
+      <ShowMore list={list} />
     </Card>
   );
 }

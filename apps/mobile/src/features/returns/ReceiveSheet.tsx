@@ -8,8 +8,9 @@ import {
 import { useState, type ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { Button, Sheet, TextField, Toggle } from '@/components';
-import { Bound } from '@/components/fields/Bound';
+import { Button, Sheet } from '@/components';
+import { Toggle } from '@/components/choices';
+import { Bound, TextField } from '@/components/fields';
 import { PhotoField } from '@/features/media';
 import { useAction } from '@/hooks/useAction';
 import { toast } from '@/services/toast';

@@ -10,12 +10,13 @@ import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import * as z from 'zod';
-import { AmountField, Button, Card, Missing, Notice, QuantityField, Screen, Toggle } from '@/components';
-import { Bound, showRefusal } from '@/components/fields/Bound';
+import { Card, Missing, Notice, Screen } from '@/components';
+import { Toggle } from '@/components/choices';
+import { AmountField, Bound, QuantityField, showRefusal } from '@/components/fields';
+import { FooterButton } from '@/components/ScreenButtons';
 import { useAction } from '@/hooks/useAction';
 import { useApi } from '@/hooks/useApi';
 import { useFormat } from '@/hooks/useFormat';
-import { useLayout } from '@/hooks/useLayout';
 import { useUnsavedChanges } from '@/hooks/useUnsavedChanges';
 import { useIsOwner } from '@/hooks/usePermissions';
 import { useSeller } from '@/services/session-store';
@@ -44,7 +45,6 @@ function SettingsForm({ settings }: { settings: RefundSettings }): ReactElement 
   const { t } = useTranslation();
   const { money } = useFormat();
   const { currency } = useSeller();
-  const { wide } = useLayout();
   const owner = useIsOwner();
   const form = useForm({
     resolver: zodResolver(settingsForm),
@@ -73,8 +73,7 @@ function SettingsForm({ settings }: { settings: RefundSettings }): ReactElement 
   }
 
   const footer = (
-    <Button
-      grow={!wide}
+    <FooterButton
       writes="owner"
       label={t('common.save')}
       disabled={!form.formState.isDirty}

@@ -1,8 +1,8 @@
 import type { ReturnDetail } from '@seller-console/domain/returns';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AmountField, Button, Column, IconTile, Sheet, Text, TextField, type IconName } from '@/components';
-import { Bound } from '@/components/fields/Bound';
+import { Button, Column, IconTile, Sheet, Text, type IconName } from '@/components';
+import { AmountField, Bound, TextField } from '@/components/fields';
 import { useFormat } from '@/hooks/useFormat';
 import { CapBreakdown, PayoutEffect } from './RefundFigures';
 import { REFUND_TONES } from './ReturnLines';

@@ -1,8 +1,7 @@
 import { statusAfter, type ReturnDetail } from '@seller-console/domain/returns';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button } from '@/components';
-import { useLayout } from '@/hooks/useLayout';
+import { FooterButton } from '@/components/ScreenButtons';
 
 export type ReturnAction = 'approve' | 'end' | 'receive' | 'refund';
 
@@ -25,7 +24,6 @@ export function ReturnActions({
   onAction(action: ReturnAction): void;
 }): ReactElement {
   const { t } = useTranslation();
-  const grow = !useLayout().wide;
   const { nextStep, status } = item;
   const retrying = item.refunds.at(-1)?.status === 'failed';
   const labelOf = (action: ReturnAction): string =>
@@ -36,9 +34,9 @@ export function ReturnActions({
   return (
     <>
       {actionsOf(item).map((action) => (
-        <Button
+        <FooterButton
           key={action}
-          grow={grow}
+
           writes="member"
           kind={action === 'end' ? 'danger' : isNext(action) ? 'primary' : 'outline'}
           label={labelOf(action)}

@@ -1,7 +1,8 @@
 import { isWaiting, type ReturnSummary } from '@seller-console/domain/returns';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Card, Checkbox, Column, Divider, Row, Text } from '@/components';
+import { Card, Column, Divider, Row, Text } from '@/components';
+import { Checkbox } from '@/components/choices';
 import { space } from '@/constants/theme';
 import { PictureLine } from '@/features/media';
 import { useFormat } from '@/hooks/useFormat';

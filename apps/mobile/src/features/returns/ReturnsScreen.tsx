@@ -1,10 +1,12 @@
 import { MAX_APPROVED_TOGETHER, returnApi, returnStatus } from '@seller-console/domain/returns';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button, EmptyState, IconButton, Row, Screen, SearchField, Segments } from '@/components';
+import { Button, EmptyState, Row, Screen } from '@/components';
+import { Segments } from '@/components/choices';
+import { SearchField } from '@/components/fields';
 import { List } from '@/components/List';
+import { FooterButton, HeaderButton } from '@/components/ScreenButtons';
 import { useApi, useApiList } from '@/hooks/useApi';
-import { useLayout } from '@/hooks/useLayout';
 import { useMinuteTick } from '@/hooks/useMinuteTick';
 import { useSearch } from '@/hooks/useSearch';
 import { open, useParams, useSetParams } from '@/services/navigation';
@@ -24,8 +26,6 @@ export default function ReturnsScreen(): ReactElement {
   const list = useApiList(returnApi.list, { query: { status, q } }, { keepPrevious: true });
   const counts = useApi(returnApi.counts, {}).data;
 
-  const { wide } = useLayout();
-  const SettingsButton = wide ? Button : IconButton;
   useMinuteTick();
   const [ticked, setTicked] = useState<string[] | null>(null);
   const [approving, setApproving] = useState(false);
@@ -71,8 +71,7 @@ export default function ReturnsScreen(): ReactElement {
       icon="arrow-undo-outline"
       body="fill"
       actions={
-        <SettingsButton
-          kind="header"
+        <HeaderButton
           icon="settings-outline"
           label={t('returns.settings.title')}
           onPress={() => open('RefundSettings')}
@@ -107,14 +106,12 @@ export default function ReturnsScreen(): ReactElement {
       footer={
         selecting && (
           <>
-            <Button
-              grow={!wide}
+            <FooterButton
               kind="outline"
               label={t('returns.list.selectAll')}
               onPress={() => select(waiting)}
             />
-            <Button
-              grow={!wide}
+            <FooterButton
               writes="member"
               icon="checkmark"
               label={t('returns.list.approveSelected', { count: selected.length })}

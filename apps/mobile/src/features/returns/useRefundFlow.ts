@@ -5,7 +5,7 @@ import type { NewRefund, Refund, ReturnDetail } from '@seller-console/domain/ret
 import { useRef, useState } from 'react';
 import { useForm, type UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { showRefusal } from '@/components/fields/Bound';
+import { showRefusal } from '@/components/fields';
 import { useAction } from '@/hooks/useAction';
 import { useFormat } from '@/hooks/useFormat';
 import { haptics } from '@/services/haptics';

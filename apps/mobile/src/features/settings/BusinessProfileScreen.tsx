@@ -4,12 +4,12 @@ import { productApi } from '@seller-console/domain/products';
 import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { Button, Card, Screen } from '@/components';
-import { showRefusal } from '@/components/fields/Bound';
+import { Card, Screen } from '@/components';
+import { showRefusal } from '@/components/fields';
+import { FooterButton } from '@/components/ScreenButtons';
 import { ProfileFields } from '@/features/accounts';
 import { useAction } from '@/hooks/useAction';
 import { useApi } from '@/hooks/useApi';
-import { useLayout } from '@/hooks/useLayout';
 import { useUnsavedChanges } from '@/hooks/useUnsavedChanges';
 import { reloadAccount } from '@/services/session';
 import { useSeller } from '@/services/session-store';
@@ -17,7 +17,6 @@ import { toast } from '@/services/toast';
 
 export default function BusinessProfileScreen(): ReactElement {
   const { t } = useTranslation();
-  const { wide } = useLayout();
   const form = useForm<SellerProfile>({
     resolver: zodResolver(sellerProfile),
     values: useSeller(),
@@ -45,8 +44,7 @@ export default function BusinessProfileScreen(): ReactElement {
       title={t('settings.profile.title')}
       body="form"
       footer={
-        <Button
-          grow={!wide}
+        <FooterButton
           label={t('common.save')}
           writes="owner"
           disabled={!isDirty}

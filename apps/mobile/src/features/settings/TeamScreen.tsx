@@ -16,7 +16,7 @@ import {
   Screen,
   Text,
 } from '@/components';
-import { Bound, showRefusal } from '@/components/fields/Bound';
+import { Bound, showRefusal } from '@/components/fields';
 import { EmailField } from '@/features/accounts';
 import { useAction } from '@/hooks/useAction';
 import { useApi } from '@/hooks/useApi';

@@ -6,7 +6,8 @@ import {
 } from '@seller-console/domain/sheets';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button, Card, SelectField } from '@/components';
+import { Button, Card } from '@/components';
+import { SelectField } from '@/components/fields';
 
 const ABSENT = -1;
 

@@ -1,9 +1,10 @@
 import type { ImportReport } from '@seller-console/domain/sheets';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button, Card, Notice, ProgressBar, Row, Screen, Text } from '@/components';
+import { Button, Card, Notice, Row, Screen, Text } from '@/components';
+import { ProgressBar } from '@/components/ProgressBar';
+import { FooterButton } from '@/components/ScreenButtons';
 import { useFormat } from '@/hooks/useFormat';
-import { useLayout } from '@/hooks/useLayout';
 import { messageOf } from '@/services/i18n';
 import { goBack, open } from '@/services/navigation';
 import { ColumnMatcher } from './ColumnMatcher';
@@ -56,23 +57,21 @@ function Finished({ report }: { report: ImportReport }): ReactElement {
 function ReportButtons({ sheet, report }: { sheet: SheetImport; report: ImportReport }): ReactElement {
   const { t } = useTranslation();
   const { number } = useFormat();
-  const grow = !useLayout().wide;
   const count = report.created + report.updated;
   if (!sheet.stored) {
     const label = t('sheets.apply', { count, products: number(count) });
-    return <Button grow={grow} label={label} writes="owner" disabled={count === 0} onPress={sheet.apply} />;
+    return <FooterButton label={label} writes="owner" disabled={count === 0} onPress={sheet.apply} />;
   }
   return (
     <>
       {report.created > 0 && (
-        <Button
-          grow={grow}
+        <FooterButton
           kind="outline"
           label={t('sheets.openDrafts')}
           onPress={() => open('Products', { filter: 'draft' })}
         />
       )}
-      <Button grow={grow} label={t('common.done')} onPress={goBack} />
+      <FooterButton label={t('common.done')} onPress={goBack} />
     </>
   );
 }

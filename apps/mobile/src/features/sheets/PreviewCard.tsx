@@ -1,7 +1,9 @@
 import { sheetField, type ImportReport } from '@seller-console/domain/sheets';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button, Card, Chips, Column, Field, Row, Text, Toggle } from '@/components';
+import { Button, Card, Column, Row, Text } from '@/components';
+import { Chips, Toggle } from '@/components/choices';
+import { Field } from '@/components/fields';
 import type { SheetImport } from './useSheetImport';
 
 interface PreviewProps {

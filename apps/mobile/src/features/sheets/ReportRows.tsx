@@ -1,7 +1,8 @@
 import type { ImportReport, RowChange, RowMessage } from '@seller-console/domain/sheets';
 import { useMemo, useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Card, Chips, Column, EmptyState, Pill, Row, Text } from '@/components';
+import { Card, Column, EmptyState, Pill, Row, Text } from '@/components';
+import { Chips } from '@/components/choices';
 import { List } from '@/components/List';
 import { space } from '@/constants/theme';
 import { useFormat } from '@/hooks/useFormat';

@@ -2,8 +2,7 @@ import { today } from '@seller-console/domain';
 import { sheetApi } from '@seller-console/domain/sheets';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button, IconButton } from '@/components';
-import { useLayout } from '@/hooks/useLayout';
+import { HeaderButton } from '@/components/ScreenButtons';
 import { useTask } from '@/hooks/useTask';
 import { api } from '@/services/api';
 import { saveCsv } from '@/services/documents';
@@ -14,22 +13,19 @@ import { useSeller } from '@/services/session-store';
 export function SheetButtons(): ReactElement {
   const { t } = useTranslation();
   const { timeZone } = useSeller();
-  const Control = useLayout().wide ? Button : IconButton;
   const download = useTask(async () =>
     saveCsv(`products-${today(timeZone)}.csv`, String(await api(sheetApi.export, {}))),
   );
   return (
     <>
-      <Control
-        kind="header"
+      <HeaderButton
         icon="download-outline"
         label={t('sheets.export')}
         writes="anyone"
         disabled={download.busy}
         onPress={download.start}
       />
-      <Control
-        kind="header"
+      <HeaderButton
         icon="cloud-upload-outline"
         label={t('sheets.import')}
         writes="owner"

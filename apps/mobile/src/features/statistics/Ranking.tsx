@@ -1,7 +1,8 @@
 import { sum } from '@seller-console/domain';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button, Column, ProgressBar, Row, Text } from '@/components';
+import { Button, Column, Row, Text } from '@/components';
+import { ProgressBar } from '@/components/ProgressBar';
 import { useFormat } from '@/hooks/useFormat';
 
 const SHOWN_AT_FIRST = 6;

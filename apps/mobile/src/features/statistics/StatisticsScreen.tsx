@@ -1,104 +1,15 @@
 import { productApi } from '@seller-console/domain/products';
-import { period as periodName, statisticsApi, type Statistics } from '@seller-console/domain/statistics';
-import { useMemo, useState, type ReactElement } from 'react';
+import { period as periodName, statisticsApi } from '@seller-console/domain/statistics';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import {
-  AfterPaint,
-  Button,
-  Card,
-  Fact,
-  Figure,
-  Loaded,
-  Notice,
-  Row,
-  Screen,
-  Segments,
-  Text,
-} from '@/components';
-import { SideBySide } from '@/components/SideBySide';
+import { AfterPaint, Button, Card, Loaded, Notice, Row, Screen } from '@/components';
+import { Segments } from '@/components/choices';
 import { ProductPicker } from '@/features/products';
 import { useApi } from '@/hooks/useApi';
-import { useFormat } from '@/hooks/useFormat';
-import { useLayout } from '@/hooks/useLayout';
-import { open, useParams, useSetParams } from '@/services/navigation';
-import { useSeller } from '@/services/session-store';
-import { markersOf, salesByCountry } from './locations';
-import { Ranking } from './Ranking';
-import { SalesMap } from './SalesMap';
+import { useParams, useSetParams } from '@/services/navigation';
+import { Breakdown } from './Breakdown';
+import { Lifetime } from './Lifetime';
 import { SalesTrend } from './SalesTrend';
-
-const FIGURES = [
-  { name: 'lifetimeSales', icon: 'trending-up-outline', tone: 'purple' },
-  { name: 'paidOut', icon: 'business-outline', tone: 'navy' },
-  { name: 'balance', icon: 'wallet-outline', tone: 'orange' },
-] as const;
-
-function Lifetime({ stats }: { stats: Statistics }): ReactElement {
-  const { t } = useTranslation();
-  const format = useFormat();
-  if (!useLayout().wide) {
-    return (
-      <Card onPress={() => open('Payments')}>
-        {FIGURES.map(({ name }) => (
-          <Fact
-            key={name}
-            label={t(`payments.${name}`)}
-            value={format.money(stats[name])}
-            total={name === 'balance'}
-          />
-        ))}
-      </Card>
-    );
-  }
-  return (
-    <Row wrap gap="md" align="stretch">
-      {FIGURES.map(({ name, icon, tone }) => (
-        <Figure
-          key={name}
-          label={t(`payments.${name}`)}
-          value={format.money(stats[name])}
-          icon={icon}
-          tone={tone}
-          onPress={() => open('Payments')}
-        />
-      ))}
-    </Row>
-  );
-}
-
-function Breakdown({ stats }: { stats: Statistics }): ReactElement {
-  const { t } = useTranslation();
-  const { currency } = useSeller();
-  const { desktop } = useLayout();
-  const markers = useMemo(() => markersOf(stats.locations), [stats.locations]);
-  const covered = (
-    <Text variant="caption">{t(`statistics.window.${stats.period}`, { count: stats.series.length })}</Text>
-  );
-
-  return (
-    <SideBySide>
-      <Card
-        title={t('statistics.locations')}
-        icon="earth-outline"
-        tone="blue"
-        action={covered}
-        style={desktop && { flex: 3 }}
-      >
-        {markers.length > 0 && <SalesMap markers={markers} />}
-        <Ranking rows={salesByCountry(stats.locations, currency)} />
-      </Card>
-      <Card
-        title={t('statistics.categories')}
-        icon="pricetags-outline"
-        tone="green"
-        action={covered}
-        style={desktop && { flex: 2 }}
-      >
-        <Ranking rows={stats.topCategories} />
-      </Card>
-    </SideBySide>
-  );
-}
 
 export default function StatisticsScreen(): ReactElement {
   const { t } = useTranslation();

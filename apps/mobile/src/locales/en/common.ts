@@ -13,6 +13,7 @@ export const common = {
   search: 'Search',
   clearSearch: 'Clear search',
   choose: 'Choose',
+  showMore: 'Show more',
   noMatches: 'Nothing matches',
   loading: 'Loading',
   loadFailed: 'This could not be loaded',

@@ -4,7 +4,6 @@ export const products = {
   count_other: '{{count}} products',
   search: 'Search name or SKU',
   searchBy: 'Name or SKU',
-  showMore: 'Show more',
   add: 'Add product',
 
   filters: 'Show',

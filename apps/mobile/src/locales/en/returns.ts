@@ -6,7 +6,6 @@ export const returns = {
   orderNamed: 'Order #{{number}}',
   goods: '{{qty}} × {{name}}',
   ofOrder: 'Returns and refunds',
-  showMore: 'Show more',
   status: {
     requested: 'Requested',
     approved: 'Approved',
@@ -56,7 +55,6 @@ export const returns = {
   detail: {
     reason: "Buyer's reason",
     units: '{{qty}} of {{lineQty}} at {{price}}',
-    order: 'Order',
     delivered: 'Delivered',
     asked: 'Return requested',
     window: 'Return window closes',

@@ -1,38 +1,18 @@
 import type { OrderStanding } from '@seller-console/domain/orders';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AfterPaint, Card, Column, Notice, ORDER_TONES, Pill, Row, Text } from '@/components';
+import { AfterPaint, Card, Column, Notice, Row } from '@/components';
 import { OrderReturns } from '@/features/returns';
-import { useFormat } from '@/hooks/useFormat';
 import { Shortages } from '../Shortages';
 import type { OrderWork } from '../useOrderWork';
-import { BuyerCard, HistoryCard, ItemsCard, PaymentCard, ShippingCard } from './cards';
-import { Steps } from './Steps';
+import { BuyerCard } from './BuyerCard';
+import { HistoryCard } from './HistoryCard';
+import { ItemsCard } from './ItemsCard';
+import { PaymentCard } from './PaymentCard';
+import { ShippingCard } from './ShippingCard';
 
 export const lastAmendment = (order: OrderStanding): string | undefined =>
   order.timeline.filter((entry) => entry.event === 'amended').at(-1)?.note ?? undefined;
-
-export function OrderProgress(props: { order: OrderStanding; title: string; buyer?: string }): ReactElement {
-  const { order, title, buyer } = props;
-  const { t } = useTranslation();
-  const format = useFormat();
-  return (
-    <Card>
-      <Row align="flex-start">
-        <Column gap="none" grow>
-          <Text variant="heading" role="heading" aria-level={2} numberOfLines={4}>
-            {title}
-          </Text>
-          <Text variant="caption">
-            {[buyer, format.dateTime(order.placedAt)].filter(Boolean).join(' · ')}
-          </Text>
-        </Column>
-        <Pill label={t(`orders.status.${order.status}`)} tone={ORDER_TONES[order.status]} />
-      </Row>
-      {order.cancelReason === null ? <Steps order={order} /> : <Text ink="red">{order.cancelReason}</Text>}
-    </Card>
-  );
-}
 
 export function OrderBody({
   order,

@@ -8,7 +8,8 @@ import { useApi } from '@/hooks/useApi';
 import { ShortcutList } from '../ShortcutHelp';
 import type { OrderWork } from '../useOrderWork';
 import { OrderActions } from './OrderActions';
-import { OrderBody, OrderProgress } from './OrderBody';
+import { OrderBody } from './OrderBody';
+import { OrderProgress } from './OrderProgress';
 
 /** Stands beside an empty list. */
 export function IdlePane(): ReactElement {

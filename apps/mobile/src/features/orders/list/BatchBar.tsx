@@ -6,15 +6,15 @@ import {
 } from '@seller-console/domain/orders';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button, IconButton, LinkRow, Row, Sheet, Text } from '@/components';
+import { Button, IconButton, Row, Text } from '@/components';
 import { useAction } from '@/hooks/useAction';
 import { useFormat } from '@/hooks/useFormat';
 import { useTask } from '@/hooks/useTask';
 import { api } from '@/services/api';
 import { printPage } from '@/services/documents';
-import { open } from '@/services/navigation';
 import { toast } from '@/services/toast';
 import { pickListPage } from '../printing';
+import { FailuresSheet } from './FailuresSheet';
 import { ShipManySheet } from './ShipManySheet';
 import type { OrderView } from './useOrderView';
 import type { Selection } from './useSelection';
@@ -25,35 +25,6 @@ interface BatchBarProps {
   /** More orders match than have been loaded. */
   hasMore: boolean;
   selection: Selection;
-}
-
-function FailuresSheet({ results, onClose }: { results: BatchOutcome[]; onClose(): void }): ReactElement {
-  const { t } = useTranslation();
-  const failures = results.filter((result) => result.refusal);
-  function openOrder(id: string | null): void {
-    onClose();
-    if (id) open('Order', { id });
-  }
-  return (
-    <Sheet
-      visible={failures.length > 0}
-      title={t('orders.selection.failed', { count: failures.length })}
-      subtitle={t('orders.selection.accepted', { count: results.length - failures.length })}
-      onClose={onClose}
-      footer={<Button grow label={t('common.done')} onPress={onClose} />}
-    >
-      {failures.map(({ id, number, refusal }) => (
-        <LinkRow
-          key={id}
-          icon="alert-circle-outline"
-          tone="red"
-          title={number ? t('orders.numbered', { number }) : t('orders.order')}
-          subtitle={refusal?.message}
-          onPress={() => openOrder(id)}
-        />
-      ))}
-    </Sheet>
-  );
 }
 
 /** Selecting many orders, and what can be done with them. It shows in the Placed and Processing segments. */

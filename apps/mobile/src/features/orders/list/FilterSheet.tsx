@@ -1,13 +1,9 @@
-import { COUNTRY_CODES, countryName } from '@seller-console/domain';
 import { orderFilter } from '@seller-console/domain/orders';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button, DateField, SelectField, Sheet } from '@/components';
+import { Button, Sheet } from '@/components';
+import { COUNTRIES, DateField, SelectField } from '@/components/fields';
 import { NO_NARROWING, type Narrowing } from './useOrderView';
-
-const COUNTRIES = COUNTRY_CODES.map((code) => ({ value: code, label: countryName(code) })).sort((a, b) =>
-  a.label.localeCompare(b.label),
-);
 
 interface FilterSheetProps {
   current: Narrowing;

@@ -3,18 +3,8 @@ import type { ListedOrder } from '@seller-console/domain/orders';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import {
-  Button,
-  Card,
-  Checkbox,
-  Column,
-  Divider,
-  ORDER_TONES,
-  Pill,
-  Row,
-  Tappable,
-  Text,
-} from '@/components';
+import { Button, Card, Column, Divider, ORDER_TONES, Pill, Row, Tappable, Text } from '@/components';
+import { Checkbox } from '@/components/choices';
 import { space } from '@/constants/theme';
 import { MediaImage } from '@/features/media';
 import { useFormat } from '@/hooks/useFormat';

@@ -1,7 +1,8 @@
 import { MAX_BATCH, orderBatchApi, readPastedShipments } from '@seller-console/domain/orders';
 import { useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button, Notice, Sheet, Text, TextField } from '@/components';
+import { Button, Notice, Sheet, Text } from '@/components';
+import { TextField } from '@/components/fields';
 import { useAction } from '@/hooks/useAction';
 import { toast } from '@/services/toast';
 

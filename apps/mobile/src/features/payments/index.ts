@@ -1,0 +1,1 @@
+export { BalanceFigure } from './BalanceFigure';
