@@ -7,7 +7,7 @@ export async function typeInto(label: string, text: string): Promise<void> {
   await act(async () => void fireEvent.changeText(field, text));
 }
 
-export async function press(name: string | RegExp): Promise<void> {
-  const button = await screen.findByRole('button', { name });
+export async function press(name: string | RegExp, role = 'button'): Promise<void> {
+  const button = await screen.findByRole(role, { name });
   await act(async () => void fireEvent.press(button));
 }

@@ -20,8 +20,13 @@ import { fakeSocket } from './fake-socket';
 // The first screen of a run is compiled while the test waits for it.
 configure({ asyncUtilTimeout: 90_000 });
 
-// Answers arrive between a test's steps, and React is told of each as it is of a tap.
+// Answers and timers come between a test's steps, and React is told of each as it is of a tap.
 notifyManager.setNotifyFunction((notify) => void act(notify));
+const startTimer = setTimeout;
+Object.assign(globalThis, {
+  setTimeout: (run: (...args: unknown[]) => void, ms?: number, ...args: unknown[]) =>
+    startTimer(() => act(() => void run(...args)), ms),
+});
 
 export const refuse = (status: number, body: RefusalBody) => HttpResponse.json(body, { status });
 

@@ -6,6 +6,7 @@ import { size, space } from '@/constants/theme';
 import { useLayout } from '@/hooks/useLayout';
 import { themedStyles } from '@/hooks/useTheme';
 import { OfflineBanner } from './OfflineBanner';
+import { OutOfDateBanner } from './OutOfDateBanner';
 import { Box } from './primitives';
 import { OVERLAP, ScreenHeader, type HeaderProps } from './ScreenHeader';
 import { Column, Row } from './Stack';
@@ -60,6 +61,7 @@ export function Screen({
           </Box>
         )}
         {focused && <OfflineBanner />}
+        {focused && <OutOfDateBanner />}
         {toolbar && (
           <Column gap="xs" style={[margins, styles.toolbar]}>
             {toolbar}

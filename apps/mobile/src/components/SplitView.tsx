@@ -1,15 +1,17 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { size, space } from '@/constants/theme';
+import { useLayout } from '@/hooks/useLayout';
 import { Box } from './primitives';
 import { Row } from './Stack';
 
-/** A list beside the record chosen in it, for a desktop. */
+/** A list and, on a desktop, the record chosen in it. The list keeps its state when a tablet is turned. */
 export function SplitView({ list, detail }: { list: ReactNode; detail: ReactNode }): ReactElement {
+  const { desktop } = useLayout();
   return (
-    <Row gap="lg" align="stretch" grow style={styles.split}>
-      <Box style={styles.listPane}>{list}</Box>
-      <Box style={styles.fill}>{detail}</Box>
+    <Row gap="lg" align="stretch" grow style={desktop && styles.split}>
+      <Box style={desktop ? styles.listPane : styles.fill}>{list}</Box>
+      {desktop && <Box style={styles.fill}>{detail}</Box>}
     </Row>
   );
 }

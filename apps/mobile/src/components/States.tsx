@@ -6,6 +6,7 @@ import { useTheme } from '@/hooks/useTheme';
 import { useOnline } from '@/services/connectivity';
 import { messageOf } from '@/services/i18n';
 import { Button } from './Button';
+import { retryFailedReads } from './failed-reads';
 import { IconTile, type IconName } from './Icon';
 import { Column } from './Stack';
 import { Text } from './Text';
@@ -62,7 +63,9 @@ export function Missing({ query }: { query: Loadable<unknown> }): ReactElement {
       <EmptyState icon="cloud-offline-outline" title={t('common.notSaved')} hint={t('common.notSavedHint')} />
     );
   if (!query.error) return <Skeleton />;
-  const retry = <Button label={t('common.retry')} onPress={() => query.refetch()} />;
+  const retry = (
+    <Button label={t('common.retry')} onPress={() => Promise.all([query.refetch(), retryFailedReads()])} />
+  );
   return (
     <EmptyState
       icon="alert-circle-outline"

@@ -21,7 +21,7 @@ export default function InboxScreen(): ReactElement {
   const setParams = useSetParams<'Inbox'>();
   const filter = threadFilter.catch('all').parse(params.filter);
   const { q, field: search } = useSearch();
-  const threads = useApiList(threadApi.list, { query: { filter, q } }, { keepPrevious: true });
+  const threads = useApiList(threadApi.list, { query: { filter, q } }, { keepPrevious: q !== '' });
   const counts = useApi(threadApi.counts, {}).data;
 
   const countOf = { all: 0, unread: counts?.unread, needs_reply: counts?.needsReply, enquiries: 0 };

@@ -5,8 +5,8 @@ import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Button, confirm, Sheet } from '@/components';
 import { Bound, showRefusal, TextField } from '@/components/fields';
+import { closeUnlessKept } from '@/components/sheet/closing';
 import { useAction } from '@/hooks/useAction';
-import { mayDiscard } from '@/hooks/useUnsavedChanges';
 
 export function SavedReplyEditor({
   reply,
@@ -36,10 +36,6 @@ export function SavedReplyEditor({
       remove.mutate({ params: { id } });
   }
 
-  async function close(): Promise<void> {
-    if (!isDirty || (await mayDiscard())) onDone();
-  }
-
   const buttons = (
     <>
       {id && (
@@ -60,7 +56,12 @@ export function SavedReplyEditor({
     </>
   );
   return (
-    <Sheet visible title={t(id ? 'inbox.saved.editing' : 'inbox.saved.add')} onClose={close} footer={buttons}>
+    <Sheet
+      visible
+      title={t(id ? 'inbox.saved.editing' : 'inbox.saved.add')}
+      onClose={() => closeUnlessKept(isDirty, onDone)}
+      footer={buttons}
+    >
       <Bound control={form.control} name="title">
         {(field) => <TextField label={t('inbox.saved.name')} {...field} />}
       </Bound>

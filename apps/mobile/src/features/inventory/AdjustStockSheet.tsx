@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Button, Loaded, Notice, Sheet } from '@/components';
-import { mayDiscard } from '@/hooks/useUnsavedChanges';
+import { closeUnlessKept } from '@/components/sheet/closing';
 import { AdjustmentFields } from './AdjustmentFields';
 import { useAdjustment } from './useAdjustment';
 
@@ -13,10 +13,9 @@ function OpenSheet({ productId, onClose }: { productId: string; onClose(): void 
   const failure = form.formState.errors.root?.message;
   const counting = useWatch({ control: form.control, name: 'mode' }) === 'count';
 
-  async function close(): Promise<void> {
+  function close(): Promise<void> {
     const { quantity, note } = form.getValues();
-    const untouched = Number.isNaN(quantity) && note === '';
-    if (untouched || (await mayDiscard())) onClose();
+    return closeUnlessKept(!Number.isNaN(quantity) || note !== '', onClose);
   }
   const ready = counting ? basis : position.data;
   const footer = (

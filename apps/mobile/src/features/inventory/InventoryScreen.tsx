@@ -60,7 +60,7 @@ export default function InventoryScreen(): ReactElement {
   const setParams = useSetParams<'Inventory'>();
   const [adjusting, setAdjusting] = useState<string | null>(null);
   const { q, field: search } = useSearch();
-  const list = useApiList(inventoryApi.list, { query: { q, low } }, { keepPrevious: true });
+  const list = useApiList(inventoryApi.list, { query: { q, low } }, { keepPrevious: q !== '' });
   const counts = useApi(inventoryApi.counts, {}).data;
 
   const filters = [

@@ -16,7 +16,7 @@ import { PushPermissionNotice } from './PushPermissionNotice';
 export default function NotificationsScreen(): ReactElement {
   const { t } = useTranslation();
   const [kind, setKind] = useState<NotificationKind>();
-  const notifications = useApiList(notificationApi.list, { query: { kind } }, { keepPrevious: true });
+  const notifications = useApiList(notificationApi.list, { query: { kind } });
   const unread = useBadges().unreadNotifications;
   // The record opens even offline, and the notification then stays unread.
   const markRead = useAction(notificationApi.markRead, { onError: undefined });

@@ -15,9 +15,9 @@ import { useTranslation } from 'react-i18next';
 import { Button, Column, Fact, Row, Sheet } from '@/components';
 import { Chips } from '@/components/choices';
 import { AmountField, Bound, DateField, QuantityField, showRefusal } from '@/components/fields';
+import { closeUnlessKept } from '@/components/sheet/closing';
 import { useAction } from '@/hooks/useAction';
 import { useFormat } from '@/hooks/useFormat';
-import { mayDiscard } from '@/hooks/useUnsavedChanges';
 import { useSeller } from '@/services/session-store';
 import { toast } from '@/services/toast';
 
@@ -70,15 +70,11 @@ export function OfferSheet({ product, onClose }: { product: Product; onClose(): 
   const offerPrice = priceWithOffer();
   const save = form.handleSubmit((body) => create.mutate({ params: { id: product.id }, body }));
 
-  async function close(): Promise<void> {
-    if (!isDirty || (await mayDiscard())) onClose();
-  }
-
   return (
     <Sheet
       visible
       title={t('offers.new')}
-      onClose={close}
+      onClose={() => closeUnlessKept(isDirty, onClose)}
       footer={<Button grow label={t('offers.save')} writes="owner" busy={create.isPending} onPress={save} />}
     >
       <Chips

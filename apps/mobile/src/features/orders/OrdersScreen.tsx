@@ -1,5 +1,5 @@
 import { orderApi } from '@seller-console/domain/orders';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform } from 'react-native';
 import { Column, Screen } from '@/components';
@@ -12,6 +12,7 @@ import { IdlePane, OrderPane } from './detail/OrderPane';
 import { BatchBar } from './list/BatchBar';
 import { OrderList } from './list/OrderList';
 import { SearchBar } from './list/SearchBar';
+import { ShipManySheet } from './list/ShipManySheet';
 import { SEGMENTS, useOrderView } from './list/useOrderView';
 import { useSelection } from './list/useSelection';
 import { ShortcutsButton } from './ShortcutHelp';
@@ -27,8 +28,11 @@ export default function OrdersScreen(): ReactElement {
     { query: view.filter },
     { keepPrevious: view.filter.q !== undefined },
   );
-  const selection = useSelection(view.key);
-  const work = useOrderWork(selection.drop);
+  const shown = list.isPlaceholderData ? [] : list.items;
+  const selection = useSelection(view.key, shown, list.hasNextPage);
+  const work = useOrderWork();
+  const [shippingMany, setShippingMany] = useState(false);
+  const idle = list.data ? list.items.length === 0 : list.error !== null;
   const selectable = view.segment === 'placed' || view.segment === 'processing';
   const segments = SEGMENTS.map((value) => ({
     value,
@@ -43,9 +47,10 @@ export default function OrdersScreen(): ReactElement {
         {selectable && (
           <BatchBar
             view={view}
-            shown={list.isPlaceholderData ? [] : list.items}
+            shown={shown}
             hasMore={list.hasNextPage}
             selection={selection}
+            onShipMany={() => setShippingMany(true)}
           />
         )}
       </Column>
@@ -76,20 +81,13 @@ export default function OrdersScreen(): ReactElement {
       }
       body="fill"
     >
-      {desktop ? (
-        <SplitView
-          list={orders}
-          detail={
-            view.openId ? (
-              <OrderPane key={view.openId} id={view.openId} work={work} />
-            ) : (
-              list.data && list.items.length === 0 && <IdlePane />
-            )
-          }
-        />
-      ) : (
-        orders
-      )}
+      <SplitView
+        list={orders}
+        detail={
+          view.openId ? <OrderPane key={view.openId} id={view.openId} work={work} /> : idle && <IdlePane />
+        }
+      />
+      <ShipManySheet visible={shippingMany} onClose={() => setShippingMany(false)} />
       {work.sheets}
     </Screen>
   );

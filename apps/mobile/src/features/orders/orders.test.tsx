@@ -1,7 +1,8 @@
 import { orderApi, orderBatchApi, type OrderStanding } from '@seller-console/domain/orders';
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import { formatsFor } from '@/lib/formats';
 import { refreshTopics } from '@/services/query-cache';
+import { press, typeInto } from '../../../test/gestures';
 import { goOffline, refuse, renderApp, serve } from '../../../test/render-app';
 import { packingSlip } from './printing';
 
@@ -55,9 +56,6 @@ function serveList(orders: OrderStanding[]): void {
     all: items.length,
   });
 }
-
-const press = async (name: string, role = 'button') =>
-  fireEvent.press(await screen.findByRole(role, { name }));
 
 test('check 4: an accept that stock cannot cover is blocked, naming the product', async () => {
   const shortages = [{ ...mugs, needed: 3, available: 2 }];
@@ -167,4 +165,31 @@ test('a changed order cannot be ticked into a batch unseen', async () => {
   await press('Select order #11', 'checkbox');
   expect(await screen.findByText(/left out because the buyer changed it/)).toBeOnTheScreen();
   expect(screen.getByRole('checkbox', { name: 'Select order #11' })).not.toBeChecked();
+});
+
+test('an order that a colleague handles leaves the selection, and so the batch', async () => {
+  const [first, second] = [anOrder(11), anOrder(12)];
+  serveList([first, second]);
+  const sent = serve(orderBatchApi.accept, { results: [{ id: second.id, number: '12', refusal: null }] });
+  await renderApp('/orders');
+  await press('Select all');
+  expect(screen.getByText('2 selected')).toBeOnTheScreen();
+
+  serveList([second]);
+  await act(() => refreshTopics(['orders']));
+  await press('Accept 1');
+  await screen.findByText('1 order accepted');
+  expect(sent[0]?.body).toEqual({ orders: [{ id: second.id, revision: 1 }] });
+});
+
+test('pasted shipments outlast a look at another segment', async () => {
+  serveList([anOrder(11, { status: 'processing' })]);
+  await renderApp('/orders?status=processing');
+  await press('Ship many');
+  await typeInto('Orders and tracking numbers', '11, 1Z999');
+  await press('Close');
+  await press(/^Shipped/, 'tab');
+  await press(/^Processing/, 'tab');
+  await press('Ship many');
+  expect(screen.getByLabelText('Orders and tracking numbers')).toHaveDisplayValue('11, 1Z999');
 });

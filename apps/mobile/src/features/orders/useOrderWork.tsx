@@ -28,7 +28,7 @@ interface Form {
   visible: boolean;
 }
 
-export function useOrderWork(onAccepted?: (order: Order) => void): OrderWork {
+export function useOrderWork(): OrderWork {
   const { t } = useTranslation();
   // An accepted order stays here, so its button cannot be pressed again before the list has caught up.
   const [accepting, setAccepting] = useState<string[]>([]);
@@ -62,7 +62,6 @@ export function useOrderWork(onAccepted?: (order: Order) => void): OrderWork {
         setBlocked(undefined),
       );
       toast.success(t('orders.accept.done', { number: order.number }));
-      onAccepted?.(order);
     } catch (error) {
       explain(order, error);
       setAccepting((ids) => ids.filter((id) => id !== order.id));

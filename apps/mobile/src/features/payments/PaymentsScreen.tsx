@@ -1,9 +1,10 @@
 import { OVERDUE_AFTER_DAYS, paymentApi, payoutApi } from '@seller-console/domain/payments';
 import type { PaymentsSummary, Payout } from '@seller-console/domain/payments';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button, Card, EmptyState, LinkRow, Missing, Pill, Row, Screen } from '@/components';
 import { SummaryAndList } from '@/components/SummaryAndList';
+import { PayoutAccountSheet } from '@/features/settings';
 import { useApi, useApiList } from '@/hooks/useApi';
 import { useFormat } from '@/hooks/useFormat';
 import { useLayout } from '@/hooks/useLayout';
@@ -74,6 +75,7 @@ export default function PaymentsScreen(): ReactElement {
   const { wide } = useLayout();
   const query = useApi(paymentApi.summary, {});
   const payouts = useApiList(payoutApi.list, { query: { brief: true } });
+  const [addingAccount, setAddingAccount] = useState(false);
   const summary = query.data;
   return (
     <Screen
@@ -97,7 +99,7 @@ export default function PaymentsScreen(): ReactElement {
           summary={
             <>
               <NextPayoutCard summary={summary} />
-              <MissingAccount />
+              <MissingAccount onAdd={() => setAddingAccount(true)} />
               <OverdueLink />
               <BalanceBridge summary={summary} />
             </>
@@ -116,6 +118,7 @@ export default function PaymentsScreen(): ReactElement {
       ) : (
         <Missing query={query} />
       )}
+      {addingAccount && <PayoutAccountSheet onClose={() => setAddingAccount(false)} />}
     </Screen>
   );
 }

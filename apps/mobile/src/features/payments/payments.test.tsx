@@ -1,7 +1,9 @@
 import { paymentApi, payoutApi, statementApi } from '@seller-console/domain/payments';
 import type { PaymentsSummary, Payout, PayoutLine } from '@seller-console/domain/payments';
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { printPage } from '@/services/documents';
+import { queryClient, refreshTopics } from '@/services/query-cache';
+import { press } from '../../../test/gestures';
 import { refuse, renderApp, serve } from '../../../test/render-app';
 
 jest.mock('@/services/documents', () => ({ printPage: jest.fn(), saveCsv: jest.fn() }));
@@ -9,6 +11,7 @@ jest.mock('@/services/documents', () => ({ printPage: jest.fn(), saveCsv: jest.f
 const page = <Item,>(...items: Item[]) => ({ items, nextCursor: null });
 const row = (name: RegExp) => screen.findByRole('button', { name });
 
+const broken = refuse(500, { code: 'internal', message: 'Something went wrong.' });
 const summary: PaymentsSummary = {
   lifetimeSales: '400.00',
   undelivered: '50.00',
@@ -54,6 +57,34 @@ test('a negative balance is explained in place of a next payout', async () => {
   await renderApp('/payments');
   expect(await screen.findByText(/comes off your next payout/)).toBeTruthy();
   expect(await screen.findByText('No payouts yet')).toBeTruthy();
+});
+
+test('a balance that could not be refreshed is marked as out of date until it is', async () => {
+  serve(paymentApi.summary, summary);
+  serve(payoutApi.list, page());
+  await renderApp('/payments');
+  await screen.findByText('No payouts yet');
+
+  serve(paymentApi.summary, broken);
+  await act(() => refreshTopics(paymentApi.summary.topics));
+  expect(await screen.findByText('Figures may be out of date')).toBeOnTheScreen();
+  serve(paymentApi.summary, { ...summary, balance: '55.00' });
+  await press('Refresh');
+  await screen.findAllByText('$55.00');
+  expect(screen.queryByText('Figures may be out of date')).toBeNull();
+});
+
+test('one retry brings back every part of a screen that failed', async () => {
+  serve(paymentApi.summary, broken);
+  serve(payoutApi.list, broken);
+  await renderApp('/payments');
+  await screen.findByText('This could not be loaded');
+  await waitFor(() => expect(queryClient.isFetching()).toBe(0));
+
+  serve(paymentApi.summary, summary);
+  serve(payoutApi.list, page(payout));
+  await press('Try again');
+  expect(await row(/1 Jan 2027/)).toBeOnTheScreen();
 });
 
 test('figures that fail to load can be asked for again', async () => {

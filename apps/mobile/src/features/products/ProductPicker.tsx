@@ -31,7 +31,7 @@ function Matches({ status, featured, none, onPick }: PickerProps): ReactElement 
   const products = useApiList(
     productApi.list,
     { query: { q, status, featured, limit: 20 } },
-    { keepPrevious: true },
+    { keepPrevious: q !== '' },
   );
   const choice = (product: Product): ReactElement => (
     <Tappable key={product.id} onPress={() => onPick(product)}>

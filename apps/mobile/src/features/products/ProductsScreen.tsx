@@ -21,7 +21,11 @@ export default function ProductsScreen(): ReactElement {
   const filter = filterNamed(useParams<'Products'>().filter);
   const setParams = useSetParams<'Products'>();
   const { q, field: search } = useSearch();
-  const products = useApiList(productApi.list, { query: { q, ...queryFor(filter) } }, { keepPrevious: true });
+  const products = useApiList(
+    productApi.list,
+    { query: { q, ...queryFor(filter) } },
+    { keepPrevious: q !== '' },
+  );
   const counts = useApi(productApi.counts, {}).data;
   const categories = useApi(categoryApi.list, {}).data?.items;
   // Drafts are selected to be published, and any other list to be featured.

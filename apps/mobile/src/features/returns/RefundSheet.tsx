@@ -3,6 +3,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button, Column, IconTile, Sheet, Text, type IconName } from '@/components';
 import { AmountField, Bound, TextField } from '@/components/fields';
+import { closeUnlessKept } from '@/components/sheet/closing';
 import { useFormat } from '@/hooks/useFormat';
 import { CapBreakdown, PayoutEffect } from './RefundFigures';
 import { REFUND_TONES } from './ReturnLines';
@@ -34,12 +35,14 @@ export function RefundSheet({ item, onClose }: { item: ReturnDetail; onClose(): 
   const { t } = useTranslation();
   const { money } = useFormat();
   const { stage, form, failure, sending, review, edit, send } = useRefundFlow(item, onClose);
+  const unsent = form.formState.isDirty && !sending && (stage === 'editing' || stage === 'reviewing');
   const sheet = (footer: ReactNode, content: ReactNode): ReactElement => (
     <Sheet
       visible
       title={t('returns.refund.title')}
       subtitle={`${item.number} · ${item.buyerCompany}`}
-      {...{ footer, onClose }}
+      footer={footer}
+      onClose={() => closeUnlessKept(unsent, onClose)}
     >
       {content}
     </Sheet>

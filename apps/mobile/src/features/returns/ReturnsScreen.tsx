@@ -23,7 +23,7 @@ export default function ReturnsScreen(): ReactElement {
   const segment = SEGMENTS.find((name) => name === params.status) ?? 'requested';
   const { q, field: search } = useSearch();
   const status = segment === 'all' ? undefined : segment;
-  const list = useApiList(returnApi.list, { query: { status, q } }, { keepPrevious: true });
+  const list = useApiList(returnApi.list, { query: { status, q } }, { keepPrevious: q !== '' });
   const counts = useApi(returnApi.counts, {}).data;
 
   useMinuteTick();

@@ -2,14 +2,10 @@ import { refundApi, refundSettingsApi, returnApi, type ReturnDetail } from '@sel
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { goBack } from '@/services/navigation';
 import { refreshTopics } from '@/services/query-cache';
+import { press, typeInto } from '../../../test/gestures';
 import { refuse, renderApp, serve, testAccount } from '../../../test/render-app';
 import { receivedReturn, testRefund, testRefundSettings, testReturn } from '../../../test/return-records';
 
-async function press(name: string, role = 'button'): Promise<void> {
-  const control = await screen.findByRole(role, { name });
-  // A form validates after the press has returned.
-  await act(async () => fireEvent.press(control));
-}
 const shows = async (text: string | RegExp) => expect(await screen.findByText(text)).toBeOnTheScreen();
 
 async function openReturn(item: ReturnDetail): Promise<void> {
@@ -68,6 +64,21 @@ describe('the refund sheet', () => {
     await press('Try again');
     await shows('Refund paid');
     expect(again[0]!.headers.get('idempotency-key')).toBe(lost[0]!.headers.get('idempotency-key'));
+  });
+
+  test('closing asks before a typed note is lost, but not once the refund is sent', async () => {
+    const sent = serve(refundApi.create, testRefund('succeeded'));
+    await openReturn(receivedReturn);
+    await press('Refund');
+    await typeInto('Note (optional)', 'Two were cracked');
+    await press('Close');
+    await press('Keep editing');
+    await press('Review refund');
+    await press('Refund $90.00');
+    await shows('Refund paid');
+    await press('Close');
+    expect(screen.queryByText('Refund the buyer')).toBeNull();
+    expect(sent).toMatchObject([{ body: { note: 'Two were cracked' } }]);
   });
 
   test('a pending refund turns into its outcome by itself', async () => {
@@ -157,4 +168,18 @@ test("Back from a buyer's earlier return leads to the one being decided", async 
   await shows('Return R900');
   act(goBack);
   await shows('Return R1001');
+});
+
+test('a segment that is still loading is not called empty', async () => {
+  const none = { items: [], nextCursor: null };
+  let answer = (): void => undefined;
+  const held = new Promise<typeof none>((resolve) => (answer = () => resolve(none)));
+  serve(returnApi.list, ({ query }) => (query.status === 'requested' ? none : held));
+  await renderApp('/returns');
+  await shows('No returns are waiting');
+  await press(/^Refunded/, 'tab');
+  expect(screen.queryByText('No refunds yet')).toBeNull();
+  expect(screen.getByLabelText('Loading')).toBeOnTheScreen();
+  answer();
+  await shows('No refunds yet');
 });

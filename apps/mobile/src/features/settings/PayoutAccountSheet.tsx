@@ -12,6 +12,7 @@ import { useTranslation } from 'react-i18next';
 import * as z from 'zod';
 import { Button, Fact, Sheet } from '@/components';
 import { Bound, showRefusal, TextField } from '@/components/fields';
+import { closeUnlessKept } from '@/components/sheet/closing';
 import { CodeField, CodeSender, PasswordField, PasswordManagerForm } from '@/features/accounts';
 import { useAction } from '@/hooks/useAction';
 import { useApi } from '@/hooks/useApi';
@@ -46,11 +47,12 @@ export function PayoutAccountSheet({ onClose }: { onClose(): void }): ReactEleme
   const submit = form.handleSubmit(({ password, code, ...change }) =>
     save.mutate({ body: { ...change, ...(byCode ? { code } : { password }) } }),
   );
+  const close = () => closeUnlessKept(form.getValues('payoutAccountRef') !== '', onClose);
   const footer = (
     <Button grow label={t('common.save')} writes="owner" busy={save.isPending} onPress={submit} />
   );
   return (
-    <Sheet visible title={t('settings.payout.title')} onClose={onClose} footer={footer}>
+    <Sheet visible title={t('settings.payout.title')} onClose={close} footer={footer}>
       <Fact label={t('settings.payout.current')} value={current ?? t('settings.payout.none')} />
       <Bound control={form.control} name="payoutAccountRef">
         {(field) => (

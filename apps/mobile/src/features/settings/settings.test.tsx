@@ -1,13 +1,11 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { authApi, sellerApi, teamApi } from '@seller-console/domain/accounts';
 import { productApi } from '@seller-console/domain/products';
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import { fakeSocket } from '../../../test/fake-socket';
+import { press, typeInto } from '../../../test/gestures';
 import { refuse, renderApp, serve, testAccount } from '../../../test/render-app';
 
-const type = async (label: string, text: string) =>
-  fireEvent.changeText(await screen.findByLabelText(label), text);
-const press = async (name: string | RegExp) => fireEvent.press(await screen.findByRole('button', { name }));
 const { userId, seller } = testAccount();
 
 test('the profile sends only what changed, and its currency is fixed once there are products', async () => {
@@ -15,7 +13,7 @@ test('the profile sends only what changed, and its currency is fixed once there 
   const changes = serve(sellerApi.update, { ...seller!, phone: '+1 555 0199' });
   await renderApp('/settings/profile');
   await waitFor(() => expect(screen.getByLabelText('Currency: USD')).toBeDisabled());
-  await type('Phone', '+1 555 0199');
+  await typeInto('Phone', '+1 555 0199');
   await press('Save');
   expect(await screen.findByText('Profile saved')).toBeOnTheScreen();
   expect(changes.map(({ body }) => body)).toEqual([{ phone: '+1 555 0199' }]);
@@ -27,20 +25,29 @@ test('a wrong password for the payout account shows by its field, and a code doe
   serve(authApi.code, {});
   await renderApp('/settings');
   await press(/^Payout account/);
-  await type('New account number or IBAN', 'GB33BUKB20201555555555');
-  await type('Your password', 'not it');
+  await typeInto('New account number or IBAN', 'GB33BUKB20201555555555');
+  await typeInto('Your password', 'not it');
   await press('Save');
   expect(await screen.findByText(fields.password)).toBeOnTheScreen();
 
   const changes = serve(sellerApi.update, seller!);
   await press('Use a code instead');
   await press('Send code');
-  await type('One-time code', '123456');
+  await typeInto('One-time code', '123456');
   await press('Save');
   expect(await screen.findByText('Payout account saved')).toBeOnTheScreen();
   expect(changes.map(({ body }) => body)).toEqual([
     { payoutAccountRef: 'GB33BUKB20201555555555', code: '123456' },
   ]);
+});
+
+test('closing the payout account asks before a typed number is lost', async () => {
+  await renderApp('/settings');
+  await press(/^Payout account/);
+  await typeInto('New account number or IBAN', 'GB33BUKB');
+  await press('Close');
+  await press('Keep editing');
+  expect(screen.getByLabelText('New account number or IBAN')).toHaveDisplayValue('GB33BUKB');
 });
 
 test('removing staff asks first', async () => {

@@ -17,6 +17,8 @@ export const common = {
   noMatches: 'Nothing matches',
   loading: 'Loading',
   loadFailed: 'This could not be loaded',
+  outOfDate: 'Figures may be out of date',
+  refresh: 'Refresh',
   offline: 'Offline',
   offlineHint: 'Showing saved data. Changes are paused.',
   notSaved: 'Not available offline',

@@ -15,7 +15,6 @@ import { printPage } from '@/services/documents';
 import { toast } from '@/services/toast';
 import { pickListPage } from '../printing';
 import { FailuresSheet } from './FailuresSheet';
-import { ShipManySheet } from './ShipManySheet';
 import type { OrderView } from './useOrderView';
 import type { Selection } from './useSelection';
 
@@ -25,14 +24,14 @@ interface BatchBarProps {
   /** More orders match than have been loaded. */
   hasMore: boolean;
   selection: Selection;
+  onShipMany(): void;
 }
 
 /** Selecting many orders, and what can be done with them. It shows in the Placed and Processing segments. */
-export function BatchBar({ view, shown, hasMore, selection }: BatchBarProps): ReactElement {
+export function BatchBar({ view, shown, hasMore, selection, onShipMany }: BatchBarProps): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
   const [results, setResults] = useState<BatchOutcome[]>([]);
-  const [shippingMany, setShippingMany] = useState(false);
   const { status, ...query } = view.filter;
   const { orders } = selection;
 
@@ -99,7 +98,7 @@ export function BatchBar({ view, shown, hasMore, selection }: BatchBarProps): Re
               icon="clipboard-outline"
               writes="member"
               label={t('orders.shipMany.title')}
-              onPress={() => setShippingMany(true)}
+              onPress={onShipMany}
             />
           )}
         </Row>
@@ -127,7 +126,6 @@ export function BatchBar({ view, shown, hasMore, selection }: BatchBarProps): Re
         </Row>
       )}
       <FailuresSheet results={results} onClose={() => setResults([])} />
-      <ShipManySheet visible={shippingMany} onClose={() => setShippingMany(false)} />
     </>
   );
 }

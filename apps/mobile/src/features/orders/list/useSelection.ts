@@ -8,29 +8,29 @@ export interface Selection {
   orders: SeenOrder[];
   has(id: string): boolean;
   toggle(order: SeenOrder): void;
-  drop(order: SeenOrder): void;
   replace(orders: SeenOrder[]): void;
 }
 
-/** Empties when `viewKey` changes, so nothing out of sight stays selected. */
-export function useSelection(viewKey: string): Selection {
+/**
+ * Nothing out of sight stays selected: it empties when `viewKey` changes, and an order that leaves the list,
+ * whoever handled it, leaves the selection. Only orders on pages that are still to be loaded count unseen.
+ */
+export function useSelection(viewKey: string, shown: readonly SeenOrder[], hasMore: boolean): Selection {
   const { t } = useTranslation();
-  const [state, setState] = useState({ viewKey, orders: [] as SeenOrder[] });
-  if (state.viewKey !== viewKey) setState({ viewKey, orders: [] });
-  const { orders } = state;
+  const [state, setState] = useState({ viewKey, chosen: [] as SeenOrder[], unloaded: [] as string[] });
+  const listed = new Set(shown.map(({ id }) => id));
+  const unloaded = state.unloaded.filter((id) => hasMore && !listed.has(id));
+  if (state.viewKey !== viewKey) setState({ viewKey, chosen: [], unloaded: [] });
+  else if (unloaded.length < state.unloaded.length) setState({ ...state, unloaded });
+  const orders = state.chosen.filter(({ id }) => listed.has(id) || unloaded.includes(id));
 
   const has = (id: string): boolean => orders.some((order) => order.id === id);
-  const drop = ({ id }: SeenOrder): void =>
-    setState((last) => ({ ...last, orders: last.orders.filter((order) => order.id !== id) }));
-  function replace(chosen: SeenOrder[]): void {
-    if (chosen.length > MAX_BATCH) toast.info(t('orders.selection.full', { limit: MAX_BATCH }));
-    setState({ viewKey, orders: chosen.slice(0, MAX_BATCH).map(({ id, revision }) => ({ id, revision })) });
+  function replace(wanted: SeenOrder[]): void {
+    if (wanted.length > MAX_BATCH) toast.info(t('orders.selection.full', { limit: MAX_BATCH }));
+    const chosen = wanted.slice(0, MAX_BATCH).map(({ id, revision }) => ({ id, revision }));
+    setState({ viewKey, chosen, unloaded: chosen.map(({ id }) => id).filter((id) => !listed.has(id)) });
   }
-  return {
-    orders,
-    has,
-    drop,
-    replace,
-    toggle: (order) => (has(order.id) ? drop(order) : replace([...orders, order])),
-  };
+  const toggle = (order: SeenOrder): void =>
+    replace(has(order.id) ? orders.filter(({ id }) => id !== order.id) : [...orders, order]);
+  return { orders, has, replace, toggle };
 }
