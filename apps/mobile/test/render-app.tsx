@@ -2,7 +2,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import type { Endpoint, RefusalBody, ResponseOf } from '@seller-console/domain';
 import { sellerApi, type Account, type Seller } from '@seller-console/domain/accounts';
 import { notifyManager } from '@tanstack/react-query';
-import { act, cleanup, configure, render } from '@testing-library/react-native';
+import { act, cleanup, configure, render, screen } from '@testing-library/react-native';
 import { http, HttpResponse } from 'msw';
 import { setupServer } from 'msw/node';
 import { Linking } from 'react-native';
@@ -126,5 +126,5 @@ export async function renderApp(path = '/', account: Account | null = testAccoun
   }
   await restoreSession();
   render(<App />);
-  await act(async () => undefined);
+  await screen.findAllByRole('heading');
 }

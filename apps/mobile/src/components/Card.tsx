@@ -2,6 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import type { StyleProp, ViewStyle } from 'react-native';
 import { radius, space, type ToneName } from '@/constants/theme';
 import { themedStyles } from '@/hooks/useTheme';
+import { ends } from './ends';
 import { IconTile, type IconName } from './Icon';
 import { Box } from './primitives';
 import { Row } from './Stack';
@@ -39,9 +40,9 @@ export function Card({
   return (
     <Frame style={[styles.card, selected && styles.selected, style]} {...(onPress && { onPress })}>
       {title !== undefined && (
-        <Row>
+        <Row style={ends.row}>
           {icon && <IconTile name={icon} tone={tone} size={32} />}
-          <Text variant="heading" role="heading" aria-level={2} grow>
+          <Text variant="heading" role="heading" aria-level={2} style={ends.shortWords}>
             {title}
           </Text>
           {action}

@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { ends } from './ends';
 import { Row } from './Stack';
 import { Text, type Ink } from './Text';
 
@@ -6,15 +7,15 @@ import { Text, type Ink } from './Text';
 export function Fact(props: { label: string; value: string; total?: boolean; ink?: Ink }): ReactElement {
   const { label, value, total, ink } = props;
   return (
-    <Row align="flex-start" justify="space-between" gap="md">
-      <Text variant={total ? 'heading' : 'body'} ink={total ? 'strong' : 'muted'} style={{ flexShrink: 1 }}>
+    <Row align="flex-start" gap="md" style={ends.row}>
+      <Text variant={total ? 'heading' : 'body'} ink={total ? 'strong' : 'muted'} style={ends.words}>
         {label}
       </Text>
       <Text
         variant={total ? 'heading' : 'strong'}
         ink={ink ?? (total ? 'navy' : 'strong')}
         align="right"
-        style={{ maxWidth: '65%' }}
+        style={ends.figure}
         selectable
       >
         {value}

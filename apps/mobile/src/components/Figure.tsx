@@ -12,7 +12,7 @@ export function Figure(
   const { label, value, icon, tone, style, onPress } = props;
   return (
     <Card onPress={onPress} style={[{ flexGrow: 1, flexBasis: 'auto', padding: space.md }, style]}>
-      <Row gap="md">
+      <Row gap="md" align="flex-start">
         {icon && <IconTile name={icon} tone={tone} />}
         <Column gap="none" style={{ flexShrink: 1 }}>
           <Text variant="title">{value}</Text>

@@ -2,7 +2,9 @@ import type { ReactElement, ReactNode } from 'react';
 import { radius, space } from '@/constants/theme';
 import { useTheme } from '@/hooks/useTheme';
 import type { Headed } from './Card';
+import { ends } from './ends';
 import { Icon } from './Icon';
+import { Box } from './primitives';
 import { Column, Row } from './Stack';
 import { Text } from './Text';
 
@@ -14,10 +16,10 @@ export function Notice(props: Headed & { message?: string; children?: ReactNode 
     <Row
       role={tone === 'red' ? 'alert' : undefined}
       gap="md"
-      style={{ backgroundColor, borderRadius: radius.tile, padding: space.md }}
+      style={[ends.spacedRow, { backgroundColor, borderRadius: radius.tile, padding: space.md }]}
     >
       <Icon name={icon} size={22} ink={tone} />
-      <Column gap="xxs" grow>
+      <Column gap="xxs" style={ends.words}>
         {title !== undefined && (
           <Text variant="strong" ink={tone}>
             {title}
@@ -26,7 +28,7 @@ export function Notice(props: Headed & { message?: string; children?: ReactNode 
         {message !== undefined && <Text>{message}</Text>}
         {children}
       </Column>
-      {action}
+      {Boolean(action) && <Box style={ends.figure}>{action}</Box>}
     </Row>
   );
 }

@@ -1,6 +1,6 @@
 import type { OrderStatus } from '@seller-console/domain/orders';
 import type { ReactElement } from 'react';
-import type { ViewStyle } from 'react-native';
+import { StyleSheet, type ViewStyle } from 'react-native';
 import { radius, space, type ToneName } from '@/constants/theme';
 import { useTheme } from '@/hooks/useTheme';
 import { sharedStyle } from '@/lib/shared-style';
@@ -25,6 +25,8 @@ const pillStyle = sharedStyle((backgroundColor: string) => ({
   flexShrink: 1,
 }));
 
+const styles = StyleSheet.create({ label: { flexShrink: 1 } });
+
 const badgeStyle = sharedStyle((backgroundColor: string) => ({
   backgroundColor,
   borderRadius: radius.pill,
@@ -46,7 +48,7 @@ export function Pill({
   return (
     <Row gap="xs" style={pillStyle(backgroundColor)}>
       {icon && <Icon name={icon} size={13} ink={tone} />}
-      <Text variant="tag" ink={tone} numberOfLines={1}>
+      <Text variant="tag" ink={tone} style={styles.label}>
         {label}
       </Text>
     </Row>

@@ -41,7 +41,7 @@ export function Screen({
   ...header
 }: ScreenProps): ReactElement {
   const styles = useStyles();
-  const { wide, gutter } = useLayout();
+  const { wide, desktop, gutter } = useLayout();
   const insets = useSafeAreaInsets();
   const navigation = useNavigation();
   const focused = useIsFocused();
@@ -56,7 +56,7 @@ export function Screen({
       <Box style={[styles.column, zoomed?.column, { marginBottom: aboveTabBar ? 0 : insets.bottom }]}>
         <ScreenHeader {...header} overlapped={Boolean(overlap)} />
         {overlap && (
-          <Box style={{ marginTop: -OVERLAP, paddingHorizontal: gutter + (wide ? space.lg : 0) }}>
+          <Box style={{ marginTop: -OVERLAP, paddingHorizontal: gutter + (desktop ? space.lg : 0) }}>
             {overlap}
           </Box>
         )}
@@ -79,9 +79,11 @@ export function Screen({
           </ScrollView>
         )}
         {footer && (
-          <Row wrap justify="flex-end" style={[margins, styles.footer]}>
-            {footer}
-          </Row>
+          <Box style={styles.footer}>
+            <Row wrap justify="flex-end" style={[margins, body === 'form' && styles.form]}>
+              {footer}
+            </Row>
+          </Box>
         )}
       </Box>
     </KeyboardAvoidingView>

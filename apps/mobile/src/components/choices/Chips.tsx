@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { ScrollView, View } from 'react-native';
-import { radius, size } from '@/constants/theme';
+import { radius, size, space } from '@/constants/theme';
 import { themedStyles } from '@/hooks/useTheme';
 import { Row } from '../Stack';
 import { Tappable } from '../Tappable';
@@ -48,7 +48,13 @@ export function Chips<Value>({
 
 const useStyles = themedStyles((theme) => ({
   fixed: { flexGrow: 0, flexShrink: 0 },
-  target: { minHeight: size.touch, minWidth: size.touch, alignItems: 'center', justifyContent: 'center' },
+  target: {
+    minHeight: size.touch,
+    minWidth: size.touch,
+    maxWidth: '100%',
+    paddingVertical: space.xxs,
+    justifyContent: 'center',
+  },
   chip: {
     borderRadius: radius.pill,
     borderWidth: 1,

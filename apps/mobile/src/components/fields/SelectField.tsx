@@ -67,7 +67,12 @@ export function SelectField<Value>(props: SelectProps<Value>): ReactElement {
         </Text>
         <Icon name="chevron-down" size={18} />
       </Tappable>
-      <Sheet visible={choosing} title={label} onClose={() => setChoosing(false)}>
+      <Sheet
+        steady={options.length >= SEARCH_FROM}
+        visible={choosing}
+        title={label}
+        onClose={() => setChoosing(false)}
+      >
         <Options
           {...props}
           onChange={(next) => {

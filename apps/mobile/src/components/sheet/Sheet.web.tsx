@@ -20,7 +20,7 @@ function FocusReturn(): null {
 
 /** A browser needs a focus trap and Escape more than a drag gesture, and is spared the gesture libraries. */
 export function Sheet(props: SheetProps): ReactElement | null {
-  const { visible, title, onClose, children, footer } = props;
+  const { visible, title, onClose, children, footer, steady } = props;
   const styles = useStyles();
   const { wide } = useLayout();
   if (!visible) return null;
@@ -34,7 +34,7 @@ export function Sheet(props: SheetProps): ReactElement | null {
             onStartShouldSetResponder={() => true}
             onResponderRelease={onClose}
           />
-          <View style={[styles.panel, wide && styles.dialog]}>
+          <View style={[styles.panel, wide && styles.dialog, steady && styles.steady]}>
             <View style={styles.margins}>
               <SheetHeader {...props} />
             </View>
@@ -63,6 +63,7 @@ const useStyles = themedStyles((theme) => ({
     borderTopRightRadius: radius.sheet,
   },
   dialog: { width: size.dialog, borderRadius: radius.sheet, paddingHorizontal: space.sm },
+  steady: { height: size.form },
   margins: { paddingHorizontal: space.lg },
   footer: { paddingTop: space.xs },
   content: { gap: space.md, paddingVertical: space.xs },

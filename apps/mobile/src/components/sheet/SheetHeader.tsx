@@ -14,6 +14,8 @@ export interface SheetProps {
   children?: ReactNode;
   /** Buttons, under the content. */
   footer?: ReactNode;
+  /** Its list is searched, so a browser holds its height and the field stays put. */
+  steady?: boolean;
 }
 
 export function SheetHeader({ title, subtitle, onClose }: SheetProps): ReactElement {
@@ -27,7 +29,12 @@ export function SheetHeader({ title, subtitle, onClose }: SheetProps): ReactElem
         </Text>
         {subtitle !== undefined && <Text variant="caption">{subtitle}</Text>}
       </Column>
-      <IconButton icon="close" label={t('common.close')} onPress={onClose} />
+      <IconButton
+        icon="close"
+        label={t('common.close')}
+        onPress={onClose}
+        style={{ alignSelf: 'flex-start' }}
+      />
     </Row>
   );
 }

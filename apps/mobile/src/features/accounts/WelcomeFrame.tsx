@@ -3,7 +3,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { KeyboardAvoidingView, ScrollView } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
-import { Card, Column, Logo, Text } from '@/components';
+import { Card, Column, Logo, Row, Text } from '@/components';
 import { radius, size, space } from '@/constants/theme';
 import { useLayout } from '@/hooks/useLayout';
 import { themedStyles, useTheme } from '@/hooks/useTheme';
@@ -19,11 +19,13 @@ export function WelcomeFrame({ title, children }: { title: string; children: Rea
         <KeyboardAvoidingView behavior="padding" style={styles.fill}>
           <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
             <Column gap="xl" style={styles.column}>
-              <Column gap="xs" align="center">
-                <Logo size={64} />
-                <Text variant="display" ink="onHeader" align="center">
-                  {t('common.appName')}
-                </Text>
+              <Column gap="sm" align="center">
+                <Row wrap gap="md" justify="center">
+                  <Logo size={wide ? 56 : 40} />
+                  <Text variant={wide ? 'display' : 'hero'} ink="onHeader" align="center">
+                    {t('common.appName')}
+                  </Text>
+                </Row>
                 <Text ink="onHeaderMuted" align="center">
                   {t('accounts.tagline')}
                 </Text>

@@ -34,12 +34,12 @@ function DesktopHome({ home }: { home: Home }): ReactElement {
   return (
     <>
       <WorkTiles home={home} perRow={4} />
-      <Row gap="md" align="flex-start">
+      <Row gap="md" align="stretch">
         <Column style={{ flex: 3 }}>
           <SalesCard home={home} tall />
           <PayoutCard payout={home.nextPayout} />
         </Column>
-        <Column style={{ flex: 2 }}>
+        <Column style={{ flex: 2, minWidth: 340 }}>
           <WaitingOrders home={home} />
         </Column>
       </Row>

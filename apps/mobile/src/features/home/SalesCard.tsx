@@ -4,14 +4,12 @@ import { LinearGradient } from 'expo-linear-gradient';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Column, Icon, Pill, Row, Tappable, Text } from '@/components';
+import { Column, Headline, Icon, Pill, Row, Tappable, Text } from '@/components';
 import { radius, space } from '@/constants/theme';
 import { useFormat } from '@/hooks/useFormat';
 import { useTheme } from '@/hooks/useTheme';
 import { open } from '@/services/navigation';
 import { useSeller } from '@/services/session-store';
-
-const LONG_AMOUNT = 14;
 
 /** Today stands out in the accent colour, and the same weekday last week in white. */
 function RecentBars({ days, height }: { days: Home['recentSales']; height: number }): ReactElement {
@@ -67,7 +65,6 @@ export function SalesCard({ home, tall }: { home: Home; tall?: boolean }): React
   const format = useFormat();
   const { heroGradient } = useTheme();
   const current = home.date >= today(useSeller().timeZone);
-  const amount = format.money(home.todaySales);
   const lastWeek = { amount: format.money(home.lastWeekSales), weekday: format.date(home.date, 'dddd') };
   return (
     <Tappable onPress={() => open('Statistics', { period: 'day' })}>
@@ -87,9 +84,9 @@ export function SalesCard({ home, tall }: { home: Home; tall?: boolean }): React
             </Text>
             <Icon name="chevron-forward" size={16} ink="onHeaderMuted" />
           </Row>
-          <Text variant={amount.length > LONG_AMOUNT ? 'hero' : 'display'} ink="onHeader">
-            {amount}
-          </Text>
+          <Headline variant="display" ink="onHeader">
+            {format.money(home.todaySales)}
+          </Headline>
           <Row wrap>
             <Text variant="caption" ink="onHeaderMuted">
               {t('home.sales.lastWeek', lastWeek)}

@@ -4,6 +4,7 @@ import { Fragment, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Card, Column, Divider, LinkRow, Pill, Text } from '@/components';
 import { useFormat } from '@/hooks/useFormat';
+import { useLayout } from '@/hooks/useLayout';
 import { open } from '@/services/navigation';
 import { HeadingLink } from './HeadingLink';
 
@@ -13,6 +14,7 @@ function WaitingOrder({ order }: { order: ListedOrder }): ReactElement {
   return (
     <LinkRow
       title={order.buyerCompany}
+      titleLines={2}
       subtitle={t('home.orders.line', { number: order.number, time: format.since(order.placedAt) })}
       onPress={() => open('Order', { id: order.id })}
       action={
@@ -34,6 +36,7 @@ export function WaitingOrders({ home }: { home: Home }): ReactElement {
     <Card
       title={t('home.orders.title')}
       action={<HeadingLink label={t('home.orders.all')} name={t('home.orders.allNamed')} onPress={seeAll} />}
+      style={useLayout().desktop && { flexGrow: 1 }}
     >
       <Column gap="sm">
         {home.oldestOrders.length === 0 && <Text ink="muted">{t('home.orders.none')}</Text>}

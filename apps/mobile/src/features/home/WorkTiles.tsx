@@ -44,7 +44,7 @@ export function WorkTiles({ home, perRow }: { home: Home; perRow: 2 | 4 }): Reac
           tone={home[count] > 0 ? tone : 'grey'}
           value={format.number(home[count])}
           label={t(`home.tiles.${count}`)}
-          style={{ flexBasis: `${80 / perRow}%`, justifyContent: 'center' }}
+          style={{ flexBasis: `${80 / perRow}%` }}
         />
       ))}
     </Row>

@@ -65,7 +65,7 @@ export function Conversation({ thread }: { thread: ThreadDetail }): ReactElement
         </ScrollView>
       )}
       {thread.waitingSince && (
-        <Row justify="space-between" style={styles.waiting}>
+        <Row wrap gap="none" justify="space-between" style={styles.waiting}>
           <WaitingPill since={thread.waitingSince} />
           <Button
             kind="plain"

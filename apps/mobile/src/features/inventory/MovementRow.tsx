@@ -1,7 +1,7 @@
 import type { MovementReason, StockMovement } from '@seller-console/domain/inventory';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Card, Column, IconTile, Row, Text, type IconName } from '@/components';
+import { Card, Column, ends, IconTile, Row, Text, type IconName } from '@/components';
 import { space, type ToneName } from '@/constants/theme';
 import { useFormat } from '@/hooks/useFormat';
 import { open } from '@/services/navigation';
@@ -21,18 +21,21 @@ export function MovementRow({ movement }: { movement: StockMovement }): ReactEle
   const reason = t(`inventory.reasons.${movement.reason}`);
   return (
     <Card style={{ padding: space.md }} onPress={orderId ? () => open('Order', { id: orderId }) : undefined}>
-      <Row gap="md">
+      <Row gap="md" style={ends.row}>
         <IconTile {...TILES[movement.reason]} />
-        <Column gap="none" grow>
+        <Column gap="none" style={ends.words}>
           <Text variant="strong" ink={orderId ? 'link' : 'strong'}>
             {orderNumber ? t('inventory.history.withOrder', { reason, number: orderNumber }) : reason}
           </Text>
           {note !== null && <Text>{note}</Text>}
-          <Text variant="caption" numberOfLines={2}>
-            {[format.dateTime(movement.at), movement.actor].filter(Boolean).join(' · ')}
-          </Text>
+          <Row style={ends.row}>
+            <Text variant="caption">{format.dateTime(movement.at)}</Text>
+            <Text variant="caption" numberOfLines={1}>
+              {movement.actor}
+            </Text>
+          </Row>
         </Column>
-        <Column gap="none" align="flex-end">
+        <Column gap="none" align="flex-end" style={ends.figure}>
           <Text variant="heading" ink={delta > 0 ? 'green' : 'strong'}>
             {signed(delta, format.number)}
           </Text>

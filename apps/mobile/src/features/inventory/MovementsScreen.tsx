@@ -6,7 +6,7 @@ import {
 } from '@seller-console/domain/inventory';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Card, Column, Divider, EmptyState, IconButton, Row, Screen, Text } from '@/components';
+import { Card, Column, Divider, EmptyState, IconButton, Missing, Row, Screen, Text } from '@/components';
 import { FooterButton } from '@/components/ScreenButtons';
 import { SummaryAndList } from '@/components/SummaryAndList';
 import { MediaImage } from '@/features/media';
@@ -60,12 +60,13 @@ export default function MovementsScreen(): ReactElement {
   const { t } = useTranslation();
   const { productId } = useParams<'Movements'>();
   const params = { id: productId };
-  const position = useApi(inventoryApi.get, { params }).data;
+  const query = useApi(inventoryApi.get, { params });
+  const position = query.data;
   const movements = useApiList(movementApi.list, { params });
   const [adjusting, setAdjusting] = useState(false);
   return (
     <Screen
-      body="fill"
+      body={position ? 'fill' : 'page'}
       title={t('inventory.history.title')}
       subtitle={position?.name}
       actions={
@@ -86,13 +87,17 @@ export default function MovementsScreen(): ReactElement {
         )
       }
     >
-      <SummaryAndList
-        source={movements}
-        listTitle={t('inventory.history.movements')}
-        summary={position && <Summary position={position} />}
-        row={(movement) => <MovementRow movement={movement} />}
-        empty={<EmptyState icon="time-outline" title={t('inventory.history.empty')} />}
-      />
+      {position ? (
+        <SummaryAndList
+          source={movements}
+          listTitle={t('inventory.history.movements')}
+          summary={<Summary position={position} />}
+          row={(movement) => <MovementRow movement={movement} />}
+          empty={<EmptyState icon="time-outline" title={t('inventory.history.empty')} />}
+        />
+      ) : (
+        <Missing query={query} />
+      )}
       <AdjustStockSheet productId={adjusting ? productId : null} onClose={() => setAdjusting(false)} />
     </Screen>
   );

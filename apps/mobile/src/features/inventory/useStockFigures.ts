@@ -29,7 +29,7 @@ export function useStockFigures(item: InventoryItem): StockFigure[] {
         ? none
         : {
             value: daysLeft > DAYS_IN_A_YEAR ? t('inventory.overAYear') : number(daysLeft),
-            ink: daysLeft <= REORDER_WITHIN_DAYS ? 'amber' : 'strong',
+            ink: daysLeft === 0 ? 'red' : daysLeft <= REORDER_WITHIN_DAYS ? 'amber' : 'strong',
           },
     reorder: suggestedReorder === 0 || !onSale ? none : { value: number(suggestedReorder), ink: 'strong' },
   };

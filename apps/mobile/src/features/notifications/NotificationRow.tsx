@@ -1,7 +1,7 @@
 import type { NotificationKind, SellerNotification } from '@seller-console/domain/notifications';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Card, Column, Icon, IconTile, Row, Text, type IconName } from '@/components';
+import { Card, Column, ends, Icon, IconTile, Row, Text, type IconName } from '@/components';
 import { space, type ToneName } from '@/constants/theme';
 import { useFormat } from '@/hooks/useFormat';
 
@@ -28,8 +28,12 @@ export function NotificationRow({
       <Row gap="md">
         <IconTile name={LOOKS[kind].name} tone={read ? 'grey' : LOOKS[kind].tone} />
         <Column gap="xxs" grow>
-          <Row>
-            <Text variant={read ? 'body' : 'strong'} numberOfLines={1} grow>
+          <Row style={ends.row}>
+            <Text
+              variant={read ? 'body' : 'strong'}
+              numberOfLines={1}
+              style={[ends.words, { flexBasis: '50%' }]}
+            >
               {title}
             </Text>
             <Text variant="caption">{format.date(at, 'D MMM, HH:mm')}</Text>

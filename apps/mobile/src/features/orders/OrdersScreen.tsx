@@ -42,7 +42,7 @@ export default function OrdersScreen(): ReactElement {
 
   const orders = (
     <Column gap="none" grow>
-      <Column gap="xs" style={{ paddingTop: space.md, paddingHorizontal: desktop ? 0 : gutter }}>
+      <Column gap="sm" style={{ paddingTop: space.md, paddingHorizontal: desktop ? 0 : gutter }}>
         <SearchBar view={view} />
         {selectable && (
           <BatchBar

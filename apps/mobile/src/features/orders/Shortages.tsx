@@ -2,7 +2,7 @@ import type { Shortage } from '@seller-console/domain/inventory';
 import type { Order } from '@seller-console/domain/orders';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button, Column, Row, Text } from '@/components';
+import { Button, Column, ends, Row, Text } from '@/components';
 import { MessageBuyerButton } from '@/features/inbox';
 import { useFormat } from '@/hooks/useFormat';
 
@@ -35,8 +35,8 @@ export function Shortages({ order, shortages, onAdjust }: ShortagesProps): React
   return (
     <Column>
       {shown.map((shortage) => (
-        <Row key={shortage.productId}>
-          <Column gap="none" grow>
+        <Row key={shortage.productId} style={ends.spacedRow}>
+          <Column gap="none" style={ends.words}>
             <Text variant="strong">{shortage.name}</Text>
             <Text ink="red">{t('orders.shortage.figures', figures(shortage))}</Text>
           </Column>

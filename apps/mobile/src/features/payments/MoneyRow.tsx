@@ -1,5 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
-import { Card, Column, IconTile, Row, Text, type IconName } from '@/components';
+import { Card, Column, ends, IconTile, Row, Text, type IconName } from '@/components';
 import { space, type ToneName } from '@/constants/theme';
 import { useFormat } from '@/hooks/useFormat';
 import { useLayout } from '@/hooks/useLayout';
@@ -23,17 +23,15 @@ export function MoneyRow(props: MoneyRowProps): ReactElement {
   const { wide } = useLayout();
   return (
     <Card onPress={onPress} style={{ padding: space.md }}>
-      <Row gap="md">
+      <Row gap="md" style={ends.row}>
         {wide && <IconTile name={icon} tone={tone} />}
-        <Column gap="xxs" grow>
+        <Column gap="xxs" style={ends.words}>
           <Text variant="strong" numberOfLines={2}>
             {title}
           </Text>
-          <Text variant="caption" numberOfLines={3}>
-            {detail}
-          </Text>
+          <Text variant="caption">{detail}</Text>
         </Column>
-        <Column gap="xxs" align="flex-end">
+        <Column gap="xxs" align="flex-end" style={ends.figure}>
           <Text
             variant="heading"
             ink={struck ? 'muted' : 'navy'}

@@ -2,7 +2,7 @@ import type { PaymentsSummary } from '@seller-console/domain/payments';
 import { LinearGradient } from 'expo-linear-gradient';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Icon, Pill, Row, Tappable, Text } from '@/components';
+import { Headline, Icon, Pill, Row, Tappable, Text } from '@/components';
 import { radius, space } from '@/constants/theme';
 import { useFormat } from '@/hooks/useFormat';
 import { useTheme } from '@/hooks/useTheme';
@@ -34,12 +34,18 @@ export function NextPayoutCard({ summary }: { summary: PaymentsSummary }): React
         {payoutId && <Pill label={t('payments.status.scheduled')} tone="blue" />}
         {payoutId && <Icon name="chevron-forward" size={18} ink="onHeaderMuted" />}
       </Row>
-      <Text variant={nextPayout ? 'display' : 'title'} ink="onHeader">
-        {nextPayout ? format.money(nextPayout.amount) : t('payments.next.none')}
-      </Text>
-      {nextPayout && (
-        <Text variant="strong" ink="onHeader">
-          {format.date(nextPayout.date, 'dddd D MMMM YYYY')}
+      {nextPayout ? (
+        <>
+          <Headline variant="display" ink="onHeader">
+            {format.money(nextPayout.amount)}
+          </Headline>
+          <Text variant="strong" ink="onHeader">
+            {format.date(nextPayout.date, 'dddd D MMMM YYYY')}
+          </Text>
+        </>
+      ) : (
+        <Text variant="title" ink="onHeader">
+          {t('payments.next.none')}
         </Text>
       )}
       {hint && (

@@ -27,7 +27,7 @@ function HeadFigures({ summary }: { summary: PaymentsSummary }): ReactElement {
           key={name}
           name={name}
           amount={summary[name]}
-          style={desktop ? { flexBasis: 0 } : { minWidth: '48%' }}
+          style={desktop ? { flexBasis: 0, minWidth: 'auto' } : { minWidth: '48%' }}
         />
       ))}
     </Row>

@@ -63,7 +63,7 @@ function LineRow({ line }: { line: PayoutLine }): ReactElement {
       detail={parts
         .filter(([, amount]) => Number(amount) > 0)
         .map(([label, amount]) => `${label}\u00a0${money(amount)}`)
-        .join(' · ')}
+        .join('\u00a0· ')}
       amount={line.net}
       onPress={() => open('Order', { id: line.orderId })}
     >

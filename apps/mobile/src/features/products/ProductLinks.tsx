@@ -57,7 +57,7 @@ export function NoProducts({ onShowAll }: { onShowAll?(): void }): ReactElement 
     />
   ) : (
     <EmptyState
-      icon="cube-outline"
+      icon="bag-handle-outline"
       tone="purple"
       title={t('products.empty.first')}
       hint={t('products.empty.firstHint')}

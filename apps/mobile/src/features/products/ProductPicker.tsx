@@ -1,7 +1,7 @@
 import { productApi, type Product, type ProductStatus } from '@seller-console/domain/products';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Loaded, Sheet, Tappable, Text } from '@/components';
+import { Column, Loaded, Sheet, Tappable, Text } from '@/components';
 import { SearchField } from '@/components/fields';
 import { ShowMore } from '@/components/ShowMore';
 import { PictureLine } from '@/features/media';
@@ -9,6 +9,7 @@ import { useApiList } from '@/hooks/useApi';
 import { useFormat } from '@/hooks/useFormat';
 import { useLayout } from '@/hooks/useLayout';
 import { useSearch } from '@/hooks/useSearch';
+import { StockLevel } from './ProductPills';
 
 interface PickerProps {
   visible: boolean;
@@ -35,14 +36,13 @@ function Matches({ status, featured, none, onPick }: PickerProps): ReactElement 
   );
   const choice = (product: Product): ReactElement => (
     <Tappable key={product.id} onPress={() => onPick(product)}>
-      <PictureLine
-        imageId={product.imageIds[0]}
-        title={product.name}
-        caption={`${product.sku} · ${t('products.stock.enough', { units: format.number(product.stock) })}`}
-      >
-        <Text variant="strong" ink="navy">
-          {format.money(product.unitPrice)}
-        </Text>
+      <PictureLine imageId={product.imageIds[0]} title={product.name} caption={product.sku}>
+        <Column gap="none" align="flex-end">
+          <Text variant="strong" ink="navy">
+            {format.money(product.unitPrice)}
+          </Text>
+          <StockLevel product={product} />
+        </Column>
       </PictureLine>
     </Tappable>
   );
@@ -65,7 +65,7 @@ function Matches({ status, featured, none, onPick }: PickerProps): ReactElement 
 
 export function ProductPicker(props: PickerProps): ReactElement {
   return (
-    <Sheet visible={props.visible} title={props.title} onClose={props.onClose}>
+    <Sheet steady visible={props.visible} title={props.title} onClose={props.onClose}>
       <Matches {...props} />
     </Sheet>
   );

@@ -123,7 +123,7 @@ const useStyles = themedStyles(() => ({
   headings: { paddingLeft: space.md, paddingRight: CONTROL_WIDTH, paddingBottom: space.sm },
   product: { flex: 6, minWidth: 0 },
   category: { flex: 2 },
-  price: { flex: 2 },
-  stock: { flex: 2 },
+  price: { flex: 2, minWidth: 96 },
+  stock: { flex: 2, minWidth: 112 },
   status: { width: 88, paddingLeft: space.md },
 }));

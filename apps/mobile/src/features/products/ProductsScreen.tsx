@@ -116,7 +116,7 @@ export default function ProductsScreen(): ReactElement {
           : counts && t('products.count', { count: countFor('all', counts) })
       }
       level="tab"
-      icon="cube-outline"
+      icon="bag-handle-outline"
       body="fill"
       actions={<HeaderActions />}
       toolbar={toolbar}

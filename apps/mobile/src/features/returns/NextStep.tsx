@@ -41,7 +41,7 @@ export function NextStepCard({ item }: { item: ReturnDetail }): ReactElement {
             <Text variant="heading">{t(`returns.step.${item.nextStep}`)}</Text>
             <ReturnPill status={item.status} />
           </Row>
-          <Text variant="caption" ink={error ? 'red' : 'muted'} numberOfLines={2}>
+          <Text variant="caption" ink={error ? 'red' : 'muted'} numberOfLines={4}>
             {error ? t('returns.stepHint.failed', { error }) : hints[item.nextStep]}
           </Text>
         </Column>

@@ -29,6 +29,7 @@ export function ReturnLink({ item, onPress }: { item: ReturnRequest; onPress(): 
   return (
     <LinkRow
       title={t('returns.goods', { qty: format.number(item.qty), name: item.productName })}
+      titleLines={2}
       subtitle={`${item.number} · ${format.date(item.createdAt)}`}
       action={<ReturnPill status={item.status} />}
       onPress={onPress}

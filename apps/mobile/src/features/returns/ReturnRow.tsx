@@ -1,7 +1,7 @@
 import { isWaiting, type ReturnSummary } from '@seller-console/domain/returns';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Card, Column, Divider, Row, Text } from '@/components';
+import { Card, Column, Divider, ends, Row, Text } from '@/components';
 import { Checkbox } from '@/components/choices';
 import { space } from '@/constants/theme';
 import { PictureLine } from '@/features/media';
@@ -35,50 +35,54 @@ export function ReturnRow({ item, selection }: ReturnRowProps): ReactElement {
     />
   );
   const value = (
-    <Text variant="heading" ink="navy" align="right" style={desktop && { minWidth: 104 }}>
+    <Text variant="heading" ink="navy" style={ends.figure}>
       {format.money(item.value)}
     </Text>
   );
   const step = (
-    <Text variant="label" ink={nextStep === 'none' ? 'muted' : 'link'}>
+    <Text variant="label" ink={nextStep === 'none' ? 'muted' : 'link'} style={ends.figure}>
       {nextStep === 'none'
         ? t('returns.orderNamed', { number: item.orderNumber })
         : t(`returns.step.${nextStep}`)}
     </Text>
   );
-  const facts = desktop ? (
-    <Row gap="lg">
-      <Column gap="none" style={{ width: 104 }}>
-        <Text variant="heading">{number}</Text>
-        <Text variant="caption">{age}</Text>
-      </Column>
-      {goods}
-      <Text numberOfLines={2} style={{ flex: 2 }}>
+  const name = (
+    <>
+      <Text variant="heading">{number}</Text>
+      <ReturnPill status={status} />
+    </>
+  );
+  const buyer = (
+    <>
+      <Text variant="caption" ink="body" numberOfLines={1}>
         {buyerCompany}
       </Text>
-      {value}
-      <Column gap="xs" align="flex-end" style={{ width: 148 }}>
-        <ReturnPill status={status} />
+      <Text variant="caption">{age}</Text>
+    </>
+  );
+  const facts = desktop ? (
+    <Row gap="lg">
+      <Column gap="none" style={{ flex: 3 }}>
+        <Row style={ends.row}>{name}</Row>
+        {buyer}
+      </Column>
+      {goods}
+      <Column gap="xxs" style={{ minWidth: 148 }}>
+        {value}
         {step}
       </Column>
     </Row>
   ) : (
     <>
-      <Row wrap style={{ rowGap: 0 }}>
-        <Text variant="heading">{number}</Text>
-        <Row grow style={{ minWidth: 84 }}>
-          <ReturnPill status={status} />
-        </Row>
+      <Row style={ends.row}>
+        {name}
         {value}
       </Row>
       {goods}
       <Divider />
-      <Row>
-        <Column gap="none" grow>
-          <Text variant="caption" ink="body" numberOfLines={1}>
-            {buyerCompany}
-          </Text>
-          <Text variant="caption">{age}</Text>
+      <Row style={ends.row}>
+        <Column gap="none" style={ends.words}>
+          {buyer}
         </Column>
         {step}
       </Row>

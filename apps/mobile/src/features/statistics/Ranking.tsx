@@ -1,7 +1,7 @@
 import { sum } from '@seller-console/domain';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button, Column, Row, Text } from '@/components';
+import { Button, Column, ends, Row, Text } from '@/components';
 import { ProgressBar } from '@/components/ProgressBar';
 import { useFormat } from '@/hooks/useFormat';
 
@@ -23,9 +23,11 @@ export function Ranking({ rows }: { rows: Ranked[] }): ReactElement {
     <>
       {rows.slice(0, expanded ? undefined : SHOWN_AT_FIRST).map(({ name, sales }) => (
         <Column key={name} gap="xs">
-          <Row gap="md" align="flex-start">
-            <Text grow>{name}</Text>
-            <Text variant="strong">{format.money(sales)}</Text>
+          <Row gap="md" align="flex-start" style={ends.row}>
+            <Text style={ends.words}>{name}</Text>
+            <Text variant="strong" style={ends.figure}>
+              {format.money(sales)}
+            </Text>
           </Row>
           <ProgressBar label={t('statistics.share', { name })} share={Number(sales) / total} />
         </Column>

@@ -1,5 +1,5 @@
 export const accounts = {
-  tagline: 'Your orders, stock and payouts in one place',
+  tagline: 'Orders, stock and payouts in one place',
   email: 'E-mail address',
   password: 'Password',
   newPassword: 'New password',

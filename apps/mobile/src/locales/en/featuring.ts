@@ -18,7 +18,7 @@ export const featuring = {
   moveDown: 'Move {{name}} down',
   remove: 'Remove {{name}}',
   priceAndStock: '{{price}} · {{stock}} in stock',
-  low: 'Only {{stock}} left',
+  low: '{{stock}} left',
   out: 'Out of stock',
   restock: 'Restock',
   restockNamed: 'Restock {{name}}',

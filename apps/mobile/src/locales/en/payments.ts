@@ -1,6 +1,6 @@
 export const payments = {
   title: 'Payments',
-  subtitle: 'What you have earned, and when it is paid',
+  subtitle: 'Earnings and payouts',
   balance: 'Balance',
   earnings: 'Earnings to date',
   paidOut: 'Paid out',
