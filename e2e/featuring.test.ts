@@ -38,7 +38,7 @@ describe.each([
     await expectShelf(seller, home, ['Apron', 'Bowl']);
 
     await page.goto('/featured');
-    await button(page, 'Add product').click();
+    await button(page, 'Add to shelf').click();
     await page.getByRole('dialog').getByText('Candle').click();
     await expectShelf(seller, home, ['Apron', 'Bowl', 'Candle']);
 

@@ -53,7 +53,7 @@ export async function demandingTour() {
     { name: 'AdjustStockSheet', address: '/inventory', button: /^Adjust stock of/ },
     { name: 'RefundSheet', address: addressOf('returns/:id'), button: /^Refund/ },
     { name: 'SavedRepliesSheet', address: addressOf('inbox/:id'), button: 'Saved replies' },
-    { name: 'ProductPicker', address: '/featured', button: 'Add product' },
+    { name: 'ProductPicker', address: '/featured', button: 'Add to shelf' },
     { name: 'OfferSheet', address: addressOf('products/:id/offers'), button: 'New offer' },
     { name: 'PayoutAccountSheet', address: '/payments', button: 'Add a payout account' },
   ];

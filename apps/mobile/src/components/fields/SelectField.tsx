@@ -28,7 +28,13 @@ function Options<Value>({ options, value, onChange }: SelectProps<Value>): React
   return (
     <Column gap="none">
       {options.length >= SEARCH_FROM && (
-        <SearchField label={t('common.search')} value={search} onChange={setSearch} autoFocus />
+        <SearchField
+          label={t('common.search')}
+          value={search}
+          onChange={setSearch}
+          autoFocus
+          onSubmitEditing={() => search.trim() !== '' && matches[0] && onChange(matches[0].value)}
+        />
       )}
       {matches.map((option) => (
         <Tappable

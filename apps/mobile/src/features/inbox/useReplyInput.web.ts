@@ -1,7 +1,9 @@
 import { useLayoutEffect, useRef, type KeyboardEvent, type Ref } from 'react';
 import type { TextInput, TextInputProps } from 'react-native';
 
-/** Grows the box with its text and, where there is a real keyboard, sends on Enter. */
+const hasKeyboard = (): boolean => matchMedia('(pointer: fine)').matches;
+
+/** Grows the box with its text. With a real keyboard, it is ready to be typed in and sends on Enter. */
 export function useReplyInput(text: string, send: () => void): TextInputProps & { ref?: Ref<TextInput> } {
   const ref = useRef<TextInput & HTMLTextAreaElement>(null);
   useLayoutEffect(() => {
@@ -14,11 +16,12 @@ export function useReplyInput(text: string, send: () => void): TextInputProps & 
   return {
     ref,
     numberOfLines: 1,
+    autoFocus: hasKeyboard(),
     onKeyPress(event) {
       const { key, shiftKey, nativeEvent, keyCode } = event as unknown as KeyboardEvent;
       // Enter also confirms a word in an input method, which Safari reports only as code 229.
       const composing = nativeEvent.isComposing || keyCode === 229;
-      if (key !== 'Enter' || shiftKey || composing || !matchMedia('(pointer: fine)').matches) return;
+      if (key !== 'Enter' || shiftKey || composing || !hasKeyboard()) return;
       event.preventDefault();
       send();
     },

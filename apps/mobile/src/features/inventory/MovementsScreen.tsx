@@ -21,7 +21,7 @@ import { StockPill } from './StockPill';
 function Summary({ position }: { position: StockPosition }): ReactElement {
   const { t } = useTranslation();
   const { number } = useFormat();
-  const { lowStockThreshold, recentlySold, toShip, onShelf } = position;
+  const { lowStockThreshold, recentlySold, demand, toShip, onShelf } = position;
   return (
     <Card>
       <Row gap="md">
@@ -46,6 +46,9 @@ function Summary({ position }: { position: StockPosition }): ReactElement {
             days: SALES_WINDOW_DAYS,
           })}
         </Text>
+        {demand > 0 && (
+          <Text variant="caption">{t('inventory.history.demand', { units: number(demand) })}</Text>
+        )}
         {toShip > 0 && (
           <Text variant="caption">
             {t('inventory.history.shelf', { onShelf: number(onShelf), toShip: number(toShip) })}

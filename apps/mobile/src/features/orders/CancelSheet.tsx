@@ -11,7 +11,7 @@ import type { OrderSheetProps } from './ShipSheet';
 
 const PRESETS = ['stock', 'buyer', 'address', 'price'] as const;
 
-export function CancelSheet({ order, visible, onClose }: OrderSheetProps): ReactElement {
+export function CancelSheet({ order, visible, onDone, onClose }: OrderSheetProps): ReactElement {
   const { t } = useTranslation();
   const { number } = order;
   const form = useForm({ resolver: zodResolver(cancellation), defaultValues: { reason: '' } });
@@ -19,7 +19,7 @@ export function CancelSheet({ order, visible, onClose }: OrderSheetProps): React
     onError: (error) => showRefusal(form, error),
     onSuccess() {
       toast.success(t('orders.cancel.done', { number }));
-      onClose();
+      onDone();
     },
   });
   const submit = form.handleSubmit((body) => cancel.mutate({ params: { id: order.id }, body }));

@@ -50,6 +50,7 @@ export default function OrdersScreen(): ReactElement {
             shown={shown}
             hasMore={list.hasNextPage}
             selection={selection}
+            onShip={work.ship}
             onShipMany={() => setShippingMany(true)}
           />
         )}

@@ -13,7 +13,10 @@ import { LabelScanner } from './LabelScanner';
 
 export interface OrderSheetProps {
   order: Order;
+  /** How many more orders wait for this sheet. */
+  following: number;
   visible: boolean;
+  onDone(): void;
   onClose(): void;
 }
 
@@ -23,7 +26,7 @@ const CARRIERS = ['DHL', 'UPS', 'FedEx', 'DPD'].map((name) => ({ value: name, la
 const lastCarriers = new Map<string, string>();
 
 /** Ships an order, or corrects the tracking of one that has shipped. */
-export function ShipSheet({ order, visible, onClose }: OrderSheetProps): ReactElement {
+export function ShipSheet({ order, following, visible, onDone, onClose }: OrderSheetProps): ReactElement {
   const { t } = useTranslation();
   const { number } = order;
   const sellerId = useSeller().id;
@@ -40,7 +43,7 @@ export function ShipSheet({ order, visible, onClose }: OrderSheetProps): ReactEl
     onSuccess({ carrier }) {
       if (!correcting) lastCarriers.set(sellerId, carrier ?? '');
       toast.success(correcting ? t('orders.ship.corrected') : t('orders.ship.done', { number }));
-      onClose();
+      onDone();
     },
   });
   const submit = form.handleSubmit(
@@ -57,7 +60,7 @@ export function ShipSheet({ order, visible, onClose }: OrderSheetProps): ReactEl
         <Button
           grow
           writes="member"
-          label={correcting ? t('common.save') : t('orders.ship.action')}
+          label={correcting ? t('common.save') : t('orders.ship.submit', { count: following })}
           busy={ship.isPending}
           onPress={submit}
         />

@@ -16,7 +16,8 @@ export interface OrderWork {
   /** Accepts the revision in hand, and no other. */
   accept(order: Order): Promise<void>;
   isAccepting(order: Order): boolean;
-  ship(order: Order): void;
+  /** Asks for the tracking number of each order in turn. */
+  ship(...orders: Order[]): void;
   cancel(order: Order): void;
   adjustStock(productId: string): void;
   sheets: ReactElement;
@@ -25,6 +26,8 @@ export interface OrderWork {
 interface Form {
   kind: 'ship' | 'cancel';
   order: Order;
+  /** The orders whose turn comes after this one. */
+  following: Order[];
   visible: boolean;
 }
 
@@ -68,6 +71,18 @@ export function useOrderWork(): OrderWork {
     }
   }
 
+  const startForm = (kind: Form['kind'], [order, ...following]: Order[]): void =>
+    setForm(order && { kind, order, following, visible: true });
+
+  function finishForm({ id }: Order): void {
+    setForm((last) => {
+      // The answer can come after the seller has gone on to another order.
+      if (last?.order.id !== id) return last;
+      const [order, ...following] = last.following;
+      return order && { ...last, order, following };
+    });
+  }
+
   const FormSheet = form?.kind === 'ship' ? ShipSheet : CancelSheet;
   const sheets = (
     <>
@@ -75,7 +90,9 @@ export function useOrderWork(): OrderWork {
         <FormSheet
           key={[form.order.id, form.order.trackingNo, form.order.carrier].join()}
           order={form.order}
+          following={form.following.length}
           visible={form.visible}
+          onDone={() => finishForm(form.order)}
           onClose={() => setForm((last) => last && { ...last, visible: false })}
         />
       )}
@@ -95,8 +112,8 @@ export function useOrderWork(): OrderWork {
   return {
     accept,
     isAccepting,
-    ship: (order) => setForm({ kind: 'ship', order, visible: true }),
-    cancel: (order) => setForm({ kind: 'cancel', order, visible: true }),
+    ship: (...orders) => startForm('ship', orders),
+    cancel: (order) => startForm('cancel', [order]),
     adjustStock: setAdjusting,
     sheets,
   };

@@ -59,6 +59,7 @@ export function PayoutAccountSheet({ onClose }: { onClose(): void }): ReactEleme
           <TextField
             label={t('settings.payout.reference')}
             hint={t('settings.payout.referenceHint')}
+            autoFocus
             autoCapitalize="characters"
             autoComplete="off"
             autoCorrect={false}

@@ -31,7 +31,7 @@ export const accounts = {
     endsPassword:
       'If you have never confirmed this address, a code ends your old password and signs out your other devices.',
   },
-  proof: { title: 'Confirm your address', confirm: 'Confirm', done: 'Address confirmed' },
+  proof: { title: 'Confirm your e-mail', confirm: 'Confirm', done: 'E-mail confirmed' },
   profile: {
     businessName: 'Business name',
     country: 'Country',

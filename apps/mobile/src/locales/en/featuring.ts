@@ -6,7 +6,7 @@ export const featuring = {
   added_other: '{{count}} products featured',
   removed: '{{name}} is no longer featured',
   moved: '{{name}} is now in place {{place}} of {{total}}',
-  add: 'Add product',
+  add: 'Add to shelf',
   pick: 'Feature a product',
   noneToPick: 'There is nothing more to feature. Publish a product first.',
   nowFeatured: '{{name}} is now featured',
@@ -56,7 +56,7 @@ export const featuring = {
     caveat: 'The figures show what sold, not why. Seasons, offers and stock move sales too.',
   },
   suggestions: {
-    title: 'Suggestions',
+    title: 'Worth featuring',
     none: 'No suggestions for now. They come from published products with stock to spare.',
     selling_well: 'Selling well, with stock to spare',
     slow: 'Well stocked and slow',

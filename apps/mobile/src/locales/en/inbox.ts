@@ -12,8 +12,8 @@ export const inbox = {
     hint: 'Buyers’ messages appear here as they arrive. You can also write to a buyer from an order.',
     searchHint: 'Try a buyer’s name, an order number or words from a message.',
   },
-  choose: 'Choose a thread',
-  chooseHint: 'Its messages open here. Enter sends a reply, and Shift+Enter starts a new line.',
+  choose: 'Messages open here',
+  chooseHint: 'Enter sends a reply, and Shift+Enter starts a new line.',
   kinds: { message: 'Message', enquiry: 'Enquiry' },
   order: 'Order #{{number}}',
 

@@ -47,6 +47,7 @@ export const inventory = {
   history: {
     title: 'Stock history',
     threshold: 'Low at {{units}} or fewer. {{sold}} ordered in the last {{days}} days.',
+    demand: '{{units}} needed for orders that you have not accepted yet.',
     shelf: '{{onShelf}} on the shelf, of which {{toShip}} are accepted and not yet shipped.',
     withOrder: '{{reason}} #{{number}}',
     left: '{{units}} left',
