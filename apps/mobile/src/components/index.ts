@@ -6,7 +6,7 @@ export { confirm } from './Confirm';
 export { ends } from './ends';
 export { Fact } from './Fact';
 export { Figure } from './Figure';
-export { Headline } from './Headline';
+export { FittedAmount } from './FittedAmount';
 export { Icon, IconTile, type IconName } from './Icon';
 export { LinkRow } from './LinkRow';
 export { Logo } from './Logo';

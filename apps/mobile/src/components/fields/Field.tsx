@@ -10,7 +10,7 @@ export interface FieldProps {
   label: string;
   hint?: string;
   error?: string;
-  /** Shares a row with other fields. */
+  /** Shares a wrapping row with other fields. On a small phone each gets a line. */
   grow?: boolean;
 }
 
@@ -22,7 +22,7 @@ export function Field({
   children,
 }: FieldProps & { children: ReactNode }): ReactElement {
   return (
-    <Column gap="xs" grow={grow}>
+    <Column gap="xs" grow={grow} style={grow && { minWidth: 136 }}>
       <Text variant="label">{label}</Text>
       {children}
       {error ? (

@@ -2,7 +2,7 @@ import type { HomeProduct } from '@seller-console/domain/home';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
-import { Card, LinkRow, Tappable, Text } from '@/components';
+import { Card, FittedAmount, LinkRow, Tappable, Text } from '@/components';
 import { space } from '@/constants/theme';
 /* eslint-disable no-restricted-imports -- An area's index would bring its editors into the first download. */
 import { StockFlag } from '@/features/featuring/StockFlag';
@@ -21,12 +21,12 @@ function ShelfItem({ product }: { product: HomeProduct }): ReactElement {
   return (
     <Tappable onPress={() => open('ProductEditor', { id: product.id })} style={{ width, gap: space.xs }}>
       <MediaImage id={product.imageIds[0]} size={width} />
-      <Text variant="caption" ink="body" numberOfLines={2}>
+      <Text variant="caption" ink="body" numberOfLines={2} style={{ marginBottom: 'auto' }}>
         {product.name}
       </Text>
-      <Text variant="label" ink="navy" numberOfLines={1} style={{ marginTop: 'auto' }}>
+      <FittedAmount variant="label" ink="navy">
         {format.money(product.unitPrice)}
-      </Text>
+      </FittedAmount>
       <View style={{ position: 'absolute', top: space.xs, left: space.xs, maxWidth: width - space.sm }}>
         <StockFlag product={product} />
       </View>

@@ -1,7 +1,7 @@
 import type { NextPayout } from '@seller-console/domain/payments';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Card, Column, Headline, Icon, IconTile, Pill, Row, Text } from '@/components';
+import { Card, Column, FittedAmount, Icon, IconTile, Pill, Row, Text } from '@/components';
 import { useFormat } from '@/hooks/useFormat';
 import { open } from '@/services/navigation';
 
@@ -18,9 +18,9 @@ export function PayoutCard({ payout }: { payout: NextPayout | null }): ReactElem
           </Text>
           {payout ? (
             <>
-              <Headline variant="hero" ink="navy">
+              <FittedAmount variant="hero" ink="navy">
                 {format.money(payout.amount)}
-              </Headline>
+              </FittedAmount>
               <Row wrap>
                 <Text variant="caption">{format.date(payout.date, 'dddd D MMM')}</Text>
                 <Pill

@@ -4,7 +4,7 @@ import { LinearGradient } from 'expo-linear-gradient';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Column, Headline, Icon, Pill, Row, Tappable, Text } from '@/components';
+import { Column, FittedAmount, Icon, Pill, Row, Tappable, Text } from '@/components';
 import { radius, space } from '@/constants/theme';
 import { useFormat } from '@/hooks/useFormat';
 import { useTheme } from '@/hooks/useTheme';
@@ -84,9 +84,9 @@ export function SalesCard({ home, tall }: { home: Home; tall?: boolean }): React
             </Text>
             <Icon name="chevron-forward" size={16} ink="onHeaderMuted" />
           </Row>
-          <Headline variant="display" ink="onHeader">
+          <FittedAmount variant="display" ink="onHeader">
             {format.money(home.todaySales)}
-          </Headline>
+          </FittedAmount>
           <Row wrap>
             <Text variant="caption" ink="onHeaderMuted">
               {t('home.sales.lastWeek', lastWeek)}

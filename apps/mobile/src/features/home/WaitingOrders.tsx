@@ -2,7 +2,7 @@ import type { Home } from '@seller-console/domain/home';
 import type { ListedOrder } from '@seller-console/domain/orders';
 import { Fragment, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Card, Column, Divider, LinkRow, Pill, Text } from '@/components';
+import { Card, Column, Divider, ends, LinkRow, Pill, Text } from '@/components';
 import { useFormat } from '@/hooks/useFormat';
 import { useLayout } from '@/hooks/useLayout';
 import { open } from '@/services/navigation';
@@ -14,11 +14,11 @@ function WaitingOrder({ order }: { order: ListedOrder }): ReactElement {
   return (
     <LinkRow
       title={order.buyerCompany}
-      titleLines={2}
+      titleLines={1}
       subtitle={t('home.orders.line', { number: order.number, time: format.since(order.placedAt) })}
       onPress={() => open('Order', { id: order.id })}
       action={
-        <Column gap="xxs" align="flex-end">
+        <Column gap="xxs" align="flex-end" style={ends.figure}>
           <Text variant="strong" ink="navy">
             {format.money(order.subtotal)}
           </Text>

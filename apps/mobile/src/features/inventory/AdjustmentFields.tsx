@@ -2,7 +2,7 @@ import { adjustmentReason, type StockPosition } from '@seller-console/domain/inv
 import type { ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { Column, Row, Text } from '@/components';
+import { Column, ends, Row, Text } from '@/components';
 import { Chips, Segments } from '@/components/choices';
 import { Bound, Field, QuantityField, TextField } from '@/components/fields';
 import { useFormat } from '@/hooks/useFormat';
@@ -48,15 +48,15 @@ export function AdjustmentFields({
 
   return (
     <>
-      <Row>
-        <Column gap="none" grow>
-          <Text variant="strong" numberOfLines={2}>
-            {position.name}
+      <Column gap="xxs">
+        <Text variant="strong">{position.name}</Text>
+        <Row style={ends.row}>
+          <Text variant="caption" style={ends.words}>
+            {position.sku}
           </Text>
-          <Text variant="caption">{position.sku}</Text>
-        </Column>
-        <StockPill item={position} />
-      </Row>
+          <StockPill item={position} />
+        </Row>
+      </Column>
       <Segments label={t('inventory.sheet.mode')} options={modes} value={mode} onChange={chooseMode} />
       <Bound control={control} name="quantity">
         {(field) => (

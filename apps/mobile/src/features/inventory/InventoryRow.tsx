@@ -39,7 +39,7 @@ export const InventoryRow = memo(function InventoryRow({ item, onAdjust }: RowPr
         <Tappable onPress={() => open('Movements', { productId: item.id })} style={styles.product}>
           <MediaImage id={item.imageId} size={48} />
           <Column gap="xxs" grow>
-            <Text variant="strong" numberOfLines={2}>
+            <Text variant="strong" numberOfLines={3}>
               {item.name}
             </Text>
             <Row wrap style={{ rowGap: space.xxs }}>

@@ -87,7 +87,7 @@ export function OfferSheet({ product, onClose }: { product: Product; onClose(): 
           form.reset({ ...form.getValues(), type: next, value: '' }, { keepDefaultValues: true })
         }
       />
-      <Row gap="md" align="flex-start">
+      <Row wrap gap="md" align="flex-start">
         <Bound control={control} name="value">
           {(field) => (
             <AmountField

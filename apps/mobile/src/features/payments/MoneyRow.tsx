@@ -1,4 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 import { Card, Column, ends, IconTile, Row, Text, type IconName } from '@/components';
 import { space, type ToneName } from '@/constants/theme';
 import { useFormat } from '@/hooks/useFormat';
@@ -8,7 +9,8 @@ interface MoneyRowProps {
   icon: IconName;
   tone: ToneName;
   title: string;
-  detail: string;
+  /** Several stand side by side, and wrap one by one. */
+  detail: string | string[];
   amount: string;
   /** The money did not move after all. */
   struck?: boolean;
@@ -29,7 +31,13 @@ export function MoneyRow(props: MoneyRowProps): ReactElement {
           <Text variant="strong" numberOfLines={2}>
             {title}
           </Text>
-          <Text variant="caption">{detail}</Text>
+          <Row gap="md" style={ends.row}>
+            {[detail].flat().map((text) => (
+              <Text key={text} variant="caption" style={styles.detail}>
+                {text}
+              </Text>
+            ))}
+          </Row>
         </Column>
         <Column gap="xxs" align="flex-end" style={ends.figure}>
           <Text
@@ -45,3 +53,5 @@ export function MoneyRow(props: MoneyRowProps): ReactElement {
     </Card>
   );
 }
+
+const styles = StyleSheet.create({ detail: { maxWidth: '100%' } });

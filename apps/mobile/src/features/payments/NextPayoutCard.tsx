@@ -2,7 +2,7 @@ import type { PaymentsSummary } from '@seller-console/domain/payments';
 import { LinearGradient } from 'expo-linear-gradient';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Headline, Icon, Pill, Row, Tappable, Text } from '@/components';
+import { FittedAmount, Icon, Pill, Row, Tappable, Text } from '@/components';
 import { radius, space } from '@/constants/theme';
 import { useFormat } from '@/hooks/useFormat';
 import { useTheme } from '@/hooks/useTheme';
@@ -36,9 +36,9 @@ export function NextPayoutCard({ summary }: { summary: PaymentsSummary }): React
       </Row>
       {nextPayout ? (
         <>
-          <Headline variant="display" ink="onHeader">
+          <FittedAmount variant="display" ink="onHeader">
             {format.money(nextPayout.amount)}
-          </Headline>
+          </FittedAmount>
           <Text variant="strong" ink="onHeader">
             {format.date(nextPayout.date, 'dddd D MMMM YYYY')}
           </Text>

@@ -62,8 +62,7 @@ function LineRow({ line }: { line: PayoutLine }): ReactElement {
       title={t('payments.order', { number: line.orderNumber, buyer: line.buyerCompany })}
       detail={parts
         .filter(([, amount]) => Number(amount) > 0)
-        .map(([label, amount]) => `${label}\u00a0${money(amount)}`)
-        .join('\u00a0· ')}
+        .map(([label, amount]) => `${label} ${money(amount)}`)}
       amount={line.net}
       onPress={() => open('Order', { id: line.orderId })}
     >

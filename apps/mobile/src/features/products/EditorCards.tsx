@@ -2,7 +2,7 @@ import { categoryApi, MAX_PRODUCT_IMAGES } from '@seller-console/domain/products
 import type { ReactElement } from 'react';
 import type { Control } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { Card, Column, Row } from '@/components';
+import { Card, Row } from '@/components';
 import { AmountField, Bound, QuantityField, SelectField, TextField } from '@/components/fields';
 import { PhotoField } from '@/features/media';
 import { useApi } from '@/hooks/useApi';
@@ -14,9 +14,6 @@ interface CardProps {
   control: Control<FormValues>;
   readOnly: boolean;
 }
-
-/** On a small phone the SKU and the category get a line each. */
-const readable = { minWidth: 136 };
 
 export function DetailsCard({ control, readOnly }: CardProps): ReactElement {
   const { t } = useTranslation();
@@ -30,27 +27,25 @@ export function DetailsCard({ control, readOnly }: CardProps): ReactElement {
       <Row wrap gap="md" align="flex-start">
         <Bound control={control} name="sku">
           {(field) => (
-            <Column grow style={readable}>
-              <TextField
-                label={t('products.editor.sku')}
-                autoCapitalize="none"
-                autoCorrect={false}
-                readOnly={readOnly}
-                {...field}
-              />
-            </Column>
+            <TextField
+              grow
+              label={t('products.editor.sku')}
+              autoCapitalize="none"
+              autoCorrect={false}
+              readOnly={readOnly}
+              {...field}
+            />
           )}
         </Bound>
         <Bound control={control} name="categoryId">
           {(field) => (
-            <Column grow style={readable}>
-              <SelectField
-                label={t('products.editor.category')}
-                options={options}
-                disabled={readOnly}
-                {...field}
-              />
-            </Column>
+            <SelectField
+              grow
+              label={t('products.editor.category')}
+              options={options}
+              disabled={readOnly}
+              {...field}
+            />
           )}
         </Bound>
       </Row>
@@ -87,7 +82,7 @@ export function PricingCard({
   );
   return (
     <Card title={t('products.editor.pricing')} icon="cash-outline" tone="blue">
-      <Row gap="md" align="flex-start">
+      <Row wrap gap="md" align="flex-start">
         <Bound control={control} name="unitPrice">
           {(field) => (
             <AmountField
@@ -100,7 +95,7 @@ export function PricingCard({
         </Bound>
         {quantity('moq')}
       </Row>
-      <Row gap="md" align="flex-start">
+      <Row wrap gap="md" align="flex-start">
         {quantity('stock', stockHint)}
         {quantity('lowStockThreshold')}
       </Row>

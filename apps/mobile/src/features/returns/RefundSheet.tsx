@@ -1,7 +1,7 @@
 import type { ReturnDetail } from '@seller-console/domain/returns';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button, Column, Headline, IconTile, Sheet, Text, type IconName } from '@/components';
+import { Button, Column, FittedAmount, IconTile, Sheet, Text, type IconName } from '@/components';
 import { AmountField, Bound, TextField } from '@/components/fields';
 import { closeUnlessKept } from '@/components/sheet/closing';
 import { useFormat } from '@/hooks/useFormat';
@@ -92,9 +92,9 @@ export function RefundSheet({ item, onClose }: { item: ReturnDetail; onClose(): 
       actions(t('returns.refund.confirm', words)),
       <>
         <Column align="center" gap="xs">
-          <Headline variant="display" ink="navy">
+          <FittedAmount variant="display" ink="navy">
             {words.amount}
-          </Headline>
+          </FittedAmount>
           <Text align="center">{t('returns.refund.final', words)}</Text>
         </Column>
         {!sending && <PayoutEffect item={item} amount={amount} />}

@@ -3,7 +3,7 @@ import type { Period, Statistics } from '@seller-console/domain/statistics';
 import { useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import Svg, { Line } from 'react-native-svg';
-import { Column, Headline, IconButton, Notice, Row, Text } from '@/components';
+import { Column, FittedAmount, IconButton, Notice, Row, Text } from '@/components';
 import { space } from '@/constants/theme';
 import { useFormat } from '@/hooks/useFormat';
 import { useTheme } from '@/hooks/useTheme';
@@ -49,7 +49,7 @@ export function SalesTrend({ stats }: { stats: Statistics }): ReactElement {
     <>
       <Row gap="none">
         <Column gap="none" grow aria-live="polite">
-          <Headline variant="hero">{format.money(sales ?? forecast ?? '0')}</Headline>
+          <FittedAmount variant="hero">{format.money(sales ?? forecast ?? '0')}</FittedAmount>
           <Text variant="caption">
             {selected < running
               ? period

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Column, Icon, Row, Text } from '@/components';
-import { radius, space } from '@/constants/theme';
+import { radius } from '@/constants/theme';
 import { useFormat } from '@/hooks/useFormat';
 import { themedStyles } from '@/hooks/useTheme';
 
@@ -14,6 +14,9 @@ const STEPS = [
   { status: 'delivered', event: 'delivered', icon: 'checkmark' },
 ] as const;
 
+/** Large text would run the steps together. The history below says the same at any size. */
+const inQuarter = { numberOfLines: 1, maxFontSizeMultiplier: 1.2 };
+
 /** Steps that are done are navy, the present one is orange, and those to come are outlined. */
 export function Steps({ order }: { order: OrderDetail }): ReactElement {
   const { t } = useTranslation();
@@ -22,13 +25,13 @@ export function Steps({ order }: { order: OrderDetail }): ReactElement {
   const reached = STEPS.findIndex((step) => step.status === order.status);
   const summary = t('orders.detail.steps', { step: reached + 1, status: t(`orders.status.${order.status}`) });
   return (
-    <Row wrap gap="none" justify="center" align="flex-start" role="img" accessible aria-label={summary}>
+    <Row gap="none" align="flex-start" role="img" accessible aria-label={summary}>
       {STEPS.map(({ status, event, icon }, index) => {
         const present = index === reached && status !== 'delivered';
         const done = index <= reached && !present;
         const at = order.timeline.find((entry) => entry.event === event)?.at;
         return (
-          <Column key={status} gap="xxs" align="center" style={styles.step}>
+          <Column key={status} gap="xxs" align="center" grow>
             <Row gap="xs" style={styles.track}>
               <View style={[styles.line, index <= reached && styles.done, index === 0 && styles.unseen]} />
               <View style={[styles.dot, done && styles.done, present && styles.present]}>
@@ -36,10 +39,14 @@ export function Steps({ order }: { order: OrderDetail }): ReactElement {
               </View>
               <View style={[styles.line, done && styles.done, status === 'delivered' && styles.unseen]} />
             </Row>
-            <Text variant="tag" style={styles.name} ink={present ? 'orange' : done ? 'strong' : 'muted'}>
+            <Text variant="tag" {...inQuarter} ink={present ? 'orange' : done ? 'strong' : 'muted'}>
               {t(`orders.status.${status}`)}
             </Text>
-            {at !== undefined && <Text variant="caption">{format.date(at, 'D MMM')}</Text>}
+            {at !== undefined && (
+              <Text variant="caption" {...inQuarter}>
+                {format.date(at, 'D MMM')}
+              </Text>
+            )}
           </Column>
         );
       })}
@@ -48,10 +55,7 @@ export function Steps({ order }: { order: OrderDetail }): ReactElement {
 }
 
 const useStyles = themedStyles((theme) => ({
-  // Equal quarters, unless large text needs more.
-  step: { minWidth: '24.5%', paddingBottom: space.xxs },
   track: { alignSelf: 'stretch' },
-  name: { paddingHorizontal: 1 },
   line: { flex: 1, height: 2, backgroundColor: theme.border },
   dot: {
     width: 34,
