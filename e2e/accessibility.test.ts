@@ -3,21 +3,11 @@ import type { Page } from '@playwright/test';
 import { describe, test } from 'vitest';
 import { newAddress } from '../apps/server/test/support/accounts';
 import { DESKTOP, expect } from './support/browser';
+import { enlargeText } from './support/large-text';
+import { layoutFaults } from './support/layout-faults';
 import { demandingTour, guide } from './support/tour';
 
 const { app, seller, stops } = await demandingTour();
-
-/** Whatever reaches past the window's sides, other than in a strip that is meant to scroll sideways. */
-function overflowing(): string[] {
-  const inStrip = (element: Element | null): boolean =>
-    element !== null && (getComputedStyle(element).overflowX === 'auto' || inStrip(element.parentElement));
-  return [...document.querySelectorAll('[dir="auto"], button, input')]
-    .filter((element) => {
-      const { left, right } = element.getBoundingClientRect();
-      return (left < -1 || right > innerWidth + 1) && !inStrip(element);
-    })
-    .map((element) => `overflow: ${element.textContent}`);
-}
 
 /** Gathers every fault under its screen's name, so that one run shows them all. */
 function inspector(page: Page) {
@@ -31,7 +21,7 @@ function inspector(page: Page) {
     const violations = (await axe.analyze()).violations.flatMap(({ id, nodes }) =>
       nodes.map((node) => `${id}: ${node.failureSummary} ${node.html}`),
     );
-    const found = [...violations, ...(await page.evaluate(overflowing)), ...logged.splice(0)];
+    const found = [...violations, ...(await layoutFaults(page)), ...logged.splice(0)];
     faults.push(...found.map((fault) => `${name}: ${fault}`));
   };
   return { faults, inspect };
@@ -70,3 +60,15 @@ describe.each([
     expect(faults).toEqual([]);
   });
 });
+
+test('with text at 200%, every screen and the main sheets fit a phone and break no amount', async () => {
+  const page = await app.open(seller, '/api/health');
+  await enlargeText(page);
+  const visit = guide(page);
+  const faults: string[] = [];
+  for (const stop of stops) {
+    await visit(stop);
+    faults.push(...(await layoutFaults(page)).map((fault) => `${stop.name}: ${fault}`));
+  }
+  expect(faults).toEqual([]);
+}, 300_000);

@@ -8,20 +8,24 @@ import { apiClient } from '../apps/server/src/client/api-client';
 import { newAddress } from '../apps/server/test/support/accounts';
 import { sandboxSettings } from '../apps/server/test/support/paying-server';
 import { returnFixtures } from '../apps/server/test/support/returns';
-import { expect, journeys } from './support/browser';
+import { DESKTOP, expect, journeys, PHONE } from './support/browser';
 
 const app = await journeys((await sandboxSettings()).environment);
 
 const SHEET = 'SKU,Name,Price,Stock\nMUG,Enamel mug,4.50,40\nJUG,Water jug,12.00,10\n';
 
-test('a new seller goes from signing up to a first payout on a phone, with no reload', async () => {
+test.each([
+  ['phone', PHONE],
+  ['desktop', DESKTOP],
+])('a new seller goes from signing up to a first payout on a %s, with no reload', async (_, viewport) => {
   const credentials = { email: newAddress(), password: 'a long password' };
   await app.marketplace(categoryApi.create, { body: { name: 'Kitchen' } });
   const newYork = { geolocation: { latitude: 40.7, longitude: -74 }, permissions: ['geolocation'] };
-  const page = await app.open(null, '/', { ...newYork, timezoneId: 'America/New_York' });
+  const page = await app.open(null, '/', { ...newYork, viewport, timezoneId: 'America/New_York' });
   const press = (name: string | RegExp) => page.getByRole('button', { name, exact: true }).last().click();
   const fill = (label: string, text: string) => page.getByLabel(label, { exact: true }).fill(text);
   const openTab = (name: string) => page.getByRole('link', { name }).click();
+  const backOnPhone = async () => viewport === PHONE && (await press('Back'));
   const sees = (text: string) => expect(page.getByText(text).filter({ visible: true }).first()).toBeVisible();
 
   await press('Create account');
@@ -68,9 +72,10 @@ test('a new seller goes from signing up to a first payout on a phone, with no re
   await app.marketplace(buyerThreadApi.start, { body: question });
   await openTab('Inbox');
   await press(/Harbour Stores.*1 unread/);
-  await page.getByRole('textbox', { name: 'Reply' }).fill('This morning.');
+  await expect(page.getByRole('textbox', { name: 'Reply' })).toBeFocused();
+  await page.keyboard.type('This morning.');
   await press('Send');
-  await press('Back');
+  await backOnPhone();
 
   await app.marketplace(orderApi.deliver, { params: { id: order.id }, body: {} });
   const request = await returnFixtures(app).request(order, { qty: 2 });
@@ -86,8 +91,9 @@ test('a new seller goes from signing up to a first payout on a phone, with no re
   await press('Refund $9.00');
   await sees('Refund paid');
   await press('Done');
-  await press('Back');
-  await press('Back');
+  await backOnPhone();
+  await backOnPhone();
+  await openTab('Home');
 
   await app.marketplace(payoutApi.schedule, { body: { sellerId, scheduledFor: '2099-02-05' } });
   await press(/Next payout.*\$72\.00/);
@@ -96,4 +102,6 @@ test('a new seller goes from signing up to a first payout on a phone, with no re
     stock: 22,
     featured: true,
   });
+  const logged = (await page.consoleMessages()).map((message) => message.text());
+  expect(logged.filter((text) => !text.endsWith('blocked by Playwright'))).toEqual([]);
 });

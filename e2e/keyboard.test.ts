@@ -1,7 +1,8 @@
 import type { Locator, Page } from '@playwright/test';
 import { test } from 'vitest';
 import { earningSeller } from '../apps/server/test/support/payouts';
-import { DESKTOP, expect, journeys } from './support/browser';
+import { DESKTOP, expect, journeys, PHONE } from './support/browser';
+import { enlargeText } from './support/large-text';
 
 const app = await journeys();
 
@@ -23,13 +24,15 @@ const button = (page: Page, name: string | RegExp) => page.getByRole('button', {
 test.each([
   ['on a desktop', DESKTOP],
   ['at 200% zoom', { width: 640, height: 400 }],
+  ['on a phone with text at 200%', PHONE],
 ])('the keyboard alone accepts, ships, adjusts stock and opens a payout %s', async (_, viewport) => {
   const seller = await earningSeller(app);
   await seller.earn('90');
   await seller.schedule('2030-02-05');
   const mugs = await seller.product({ name: 'Mugs', stock: 10 });
   const { number } = await seller.order([[mugs, 4]]);
-  const page = await app.open(seller, '/', { viewport });
+  const page = await app.open(seller, '/api/health', { viewport });
+  await (viewport === PHONE ? enlargeText(page) : page.goto('/'));
   const link = (name: string) => page.getByRole('link', { name });
   async function openSection(name: string): Promise<void> {
     if (viewport === DESKTOP) return use(link(name), 'Enter');

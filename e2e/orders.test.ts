@@ -2,7 +2,7 @@ import { readFile } from 'node:fs/promises';
 import type { Locator, Page } from '@playwright/test';
 import { orderApi } from '@seller-console/domain/orders';
 import { test } from 'vitest';
-import { DESKTOP, expect, journeys } from './support/browser';
+import { DESKTOP, expect, journeys, PHONE } from './support/browser';
 
 const app = await journeys();
 
@@ -163,4 +163,36 @@ test('the next order is offered the same carrier, and a toast leaves the header 
 test('a phone scrolls the chosen segment into sight', async () => {
   const page = await app.open(await app.newSeller(), '/orders?status=all');
   await expect(segment(page, 'All (0)')).toBeInViewport({ ratio: 0.9 });
+});
+
+test('selected orders ship one after another from a scanner, and leave the selection as they go', async () => {
+  const seller = await app.newSeller();
+  const mugs = await seller.product();
+  const orders = [];
+  for (const qty of [1, 2, 3]) orders.push(await seller.order([[mugs, qty]]));
+  for (const { id } of orders) await seller.api(orderApi.accept, { params: { id } });
+  const page = await app.open(seller, '/orders?status=processing');
+
+  await button(page, 'Select all').click();
+  await button(page, 'Ship 3').click();
+  const scanned = orders.slice(0, 2);
+  for (const { number } of scanned) {
+    const sheet = page.getByRole('dialog', { name: `Ship order #${number}` });
+    await expect(sheet.getByLabel('Tracking number')).toBeFocused();
+    await page.keyboard.type(`1Z${number}\n`);
+  }
+  await expect(button(page, 'Mark shipped')).toBeVisible();
+  await button(page, 'Close').click();
+  await expect(button(page, 'Ship 1')).toBeVisible();
+  for (const { id, number } of scanned)
+    expect(await seller.api(orderApi.get, { params: { id } })).toMatchObject({ trackingNo: `1Z${number}` });
+});
+
+test('turning a tablet keeps an open sheet and what was typed in it', async () => {
+  const page = await app.open(await app.newSeller(), '/orders', { viewport: DESKTOP });
+  await button(page, 'Filter').click();
+  await page.getByLabel('Placed on or after').fill('2030-01-02');
+  await page.setViewportSize(PHONE);
+  await expect(page.getByText('Catalogue')).toBeHidden();
+  await expect(page.getByLabel('Placed on or after')).toHaveValue('2030-01-02');
 });

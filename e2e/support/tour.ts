@@ -1,4 +1,5 @@
 import type { Page, Request } from '@playwright/test';
+import { orderApi } from '@seller-console/domain/orders';
 import { afterAll } from 'vitest';
 import { startPaymentSandbox } from '../../apps/server/src/sandbox/payment-service';
 import { furnishedSeller } from '../../apps/server/test/support/sample-requests';
@@ -32,6 +33,8 @@ export async function demandingTour() {
   const buyerCompany = 'Intercontinental Hospitality Procurement and Distribution Holdings Limited';
   await seller.deliveredOrder([[costly, 125]], { buyerCompany });
   const order = await seller.order([[costly, 125]], { buyerCompany });
+  const { id: packedId } = await seller.order([[costly, 125]], { buyerCompany });
+  await seller.api(orderApi.accept, { params: { id: packedId } });
   const records: Record<string, string> = {
     products: costly.id,
     inventory: costly.id,
@@ -50,6 +53,7 @@ export async function demandingTour() {
     .map(([name, { path }]) => ({ name, address: addressOf(path) }));
   const sheets: Stop[] = [
     { name: 'CancelSheet', address: addressOf('orders/:id'), button: 'Cancel order' },
+    { name: 'ShipSheet', address: `/orders/${packedId}`, button: 'Mark shipped' },
     { name: 'AdjustStockSheet', address: '/inventory', button: /^Adjust stock of/ },
     { name: 'RefundSheet', address: addressOf('returns/:id'), button: /^Refund/ },
     { name: 'SavedRepliesSheet', address: addressOf('inbox/:id'), button: 'Saved replies' },

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Card, Column, ends, IconTile, Row, Text, type IconName } from '@/components';
 import { space, type ToneName } from '@/constants/theme';
 import { useFormat } from '@/hooks/useFormat';
+import { useLayout } from '@/hooks/useLayout';
 import { open } from '@/services/navigation';
 import { signed } from './adjustment';
 
@@ -17,12 +18,13 @@ const TILES: Record<MovementReason, { name: IconName; tone: ToneName }> = {
 export function MovementRow({ movement }: { movement: StockMovement }): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
+  const { wide } = useLayout();
   const { orderId, orderNumber, note, delta } = movement;
   const reason = t(`inventory.reasons.${movement.reason}`);
   return (
     <Card style={{ padding: space.md }} onPress={orderId ? () => open('Order', { id: orderId }) : undefined}>
       <Row gap="md" style={ends.row}>
-        <IconTile {...TILES[movement.reason]} />
+        {wide && <IconTile {...TILES[movement.reason]} />}
         <Column gap="none" style={ends.words}>
           <Text variant="strong" ink={orderId ? 'link' : 'strong'}>
             {orderNumber ? t('inventory.history.withOrder', { reason, number: orderNumber }) : reason}

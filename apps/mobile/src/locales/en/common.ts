@@ -20,7 +20,7 @@ export const common = {
   outOfDate: 'Figures may be out of date',
   refresh: 'Refresh',
   offline: 'Offline',
-  offlineHint: 'Saved data. Reconnect to make changes.',
+  offlineHint: 'Showing saved data. Reconnect to edit.',
   notSaved: 'Not available offline',
   notSavedHint: 'This has not been opened on this device yet. It will load when you are back online.',
   unreachable: 'The server did not answer. Check your connection and try again.',
