@@ -1,7 +1,7 @@
 import type { StockPosition } from '@seller-console/domain/inventory';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Column, Divider, Fact } from '@/components';
+import { Column, Divider, Fact, Text } from '@/components';
 import { radius, space } from '@/constants/theme';
 import { useFormat } from '@/hooks/useFormat';
 import { useTheme } from '@/hooks/useTheme';
@@ -48,6 +48,13 @@ export function AdjustmentPreview({ mode, quantity, position, basis }: PreviewPr
         value={ifTyped(number(after))}
         ink={after < 0 ? 'red' : undefined}
       />
+      {mode === 'count' && Boolean(delta) && (
+        <Text variant="caption" ink="body" align="right">
+          {t(delta < 0 ? 'inventory.sheet.fewer' : 'inventory.sheet.more', {
+            units: number(Math.abs(delta)),
+          })}
+        </Text>
+      )}
     </Column>
   );
 }

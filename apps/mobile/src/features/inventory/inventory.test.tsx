@@ -120,6 +120,7 @@ test('a count allows for accepted goods, and keeps a sale made while counting', 
   await openSheet('Count');
   fireEvent.changeText(screen.getByLabelText('Units on the shelf'), '35');
   await screen.findByText('29');
+  expect(screen.getByText('1 fewer than expected')).toBeOnTheScreen();
 
   change({ stock: 26, revision: 2 });
   await screen.findByText('Changed since you began');

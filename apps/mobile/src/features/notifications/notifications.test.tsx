@@ -38,7 +38,7 @@ const notification = (id: string, kind: SellerNotification['kind'], title: strin
 const displayed = jest.mocked(notifee.displayNotification);
 const pushes = () => displayed.mock.calls.map(([{ title }]) => title);
 const raise = (...alerts: SellerNotification[]) =>
-  act(() => alerts.forEach((alert) => fakeSocket.receive('notification:new', alert)));
+  act(async () => alerts.forEach((alert) => fakeSocket.receive('notification:new', alert)));
 
 beforeEach(() => {
   mockAuthorization = 1;
@@ -62,7 +62,11 @@ test('missed alerts are grouped and shown once, and a kind that is off raises no
   await waitFor(() => expect(devices).toMatchObject([{ body: { platform: 'ios' } }]));
 
   act(() => void fakeSocket.drop('transport close').connect());
-  raise(latest, notification('c', 'payout', 'Payout paid'), notification('d', 'low_stock', 'Low stock'));
+  await raise(
+    latest,
+    notification('c', 'payout', 'Payout paid'),
+    notification('d', 'low_stock', 'Low stock'),
+  );
   await waitFor(() => expect(pushes()).toEqual(['3 order alerts', 'Low stock']));
   expect(asked.at(-1)?.query).toEqual({ after: 'b' });
 
@@ -79,7 +83,7 @@ test('with pushes denied, an alert still shows in the app', async () => {
   const asked = serve(notificationApi.missed, { groups: [], preferences });
   await renderApp('/notifications');
   await waitFor(() => expect(asked).toHaveLength(1));
-  raise(notification('a', 'low_stock', 'Low stock'));
+  await raise(notification('a', 'low_stock', 'Low stock'));
   expect(await screen.findByText('Low stock')).toBeOnTheScreen();
   expect(pushes()).toEqual([]);
 });

@@ -115,6 +115,7 @@ test('a batch leaves out changed orders, sends revisions, and says which order f
   await press('Accept 2');
   expect(await screen.findByText(refusal.message)).toBeOnTheScreen();
   expect(screen.getByText('1 order accepted')).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: 'Pick list' })).toBeEnabled();
   expect(sent[0]?.body).toEqual({
     orders: [
       { id: first.id, revision: 1 },

@@ -7,6 +7,7 @@ import { SearchField } from '@/components/fields';
 import { List } from '@/components/List';
 import { FeaturedToggle } from '@/features/featuring';
 import { useApi, useApiList } from '@/hooks/useApi';
+import { useFormat } from '@/hooks/useFormat';
 import { useLayout } from '@/hooks/useLayout';
 import { useSearch } from '@/hooks/useSearch';
 import { open, useParams, useSetParams } from '@/services/navigation';
@@ -17,6 +18,7 @@ import { FeatureButtons, PublishButtons } from './SelectionButtons';
 
 export default function ProductsScreen(): ReactElement {
   const { t } = useTranslation();
+  const { number } = useFormat();
   const { desktop } = useLayout();
   const filter = filterNamed(useParams<'Products'>().filter);
   const setParams = useSetParams<'Products'>();
@@ -27,6 +29,7 @@ export default function ProductsScreen(): ReactElement {
     { keepPrevious: q !== '' },
   );
   const counts = useApi(productApi.counts, {}).data;
+  const total = counts ? countFor('all', counts) : 0;
   const categories = useApi(categoryApi.list, {}).data?.items;
   // Drafts are selected to be published, and any other list to be featured.
   const publishing = filter === 'draft';
@@ -113,7 +116,7 @@ export default function ProductsScreen(): ReactElement {
       subtitle={
         chosen
           ? t(publishing ? 'products.select.publishHint' : 'products.select.hint')
-          : counts && t('products.count', { count: countFor('all', counts) })
+          : counts && t('products.count', { count: total, shown: number(total) })
       }
       level="tab"
       icon="bag-handle-outline"

@@ -12,7 +12,10 @@ export function CapBreakdown({ item }: { item: ReturnDetail }): ReactElement {
   const { basis, value, fee, earlier } = item.cap;
   const less = (label: string, amount: string): ReactElement | false =>
     toMinor(amount, item.currency) > 0 && <Fact label={label} value={deduction(amount)} />;
-  const max = <Fact total label={t('returns.cap.max')} value={money(item.maxRefund)} />;
+  const further = toMinor(earlier, item.currency) > 0;
+  const max = (
+    <Fact total label={t(further ? 'returns.cap.left' : 'returns.cap.max')} value={money(item.maxRefund)} />
+  );
   if (basis === 'return' && value === item.maxRefund) return max;
   return (
     <Column gap="sm">

@@ -64,14 +64,14 @@ function ReportButtons({ sheet, report }: { sheet: SheetImport; report: ImportRe
   }
   return (
     <>
+      <FooterButton
+        kind={report.created > 0 ? 'outline' : 'primary'}
+        label={t('common.done')}
+        onPress={goBack}
+      />
       {report.created > 0 && (
-        <FooterButton
-          kind="outline"
-          label={t('sheets.openDrafts')}
-          onPress={() => open('Products', { filter: 'draft' })}
-        />
+        <FooterButton label={t('sheets.openDrafts')} onPress={() => open('Products', { filter: 'draft' })} />
       )}
-      <FooterButton label={t('common.done')} onPress={goBack} />
     </>
   );
 }

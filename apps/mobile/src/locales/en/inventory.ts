@@ -40,6 +40,8 @@ export const inventory = {
     meanwhile: 'Changed since you began',
     change: 'Change',
     after: 'New stock',
+    fewer: '{{units}} fewer than expected',
+    more: '{{units}} more than expected',
     onlyLeft: 'Only {{stock}} in stock.',
     saved: '{{name}}: {{stock}} in stock',
   },

@@ -148,6 +148,7 @@ export const orders = {
       price: 'The price was wrong',
     },
     reason: 'Reason for the buyer',
+    because: 'Reason: {{reason}}',
     keep: 'Keep order',
     confirm: 'Cancel this order',
     done: 'Order #{{number}} cancelled',

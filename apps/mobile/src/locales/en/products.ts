@@ -1,7 +1,7 @@
 export const products = {
   title: 'Products',
-  count_one: '{{count}} product',
-  count_other: '{{count}} products',
+  count_one: '{{shown}} product',
+  count_other: '{{shown}} products',
   search: 'Search name or SKU',
   searchBy: 'Name or SKU',
   add: 'Add product',

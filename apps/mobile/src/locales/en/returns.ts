@@ -144,6 +144,7 @@ export const returns = {
     fee: 'Restocking fee ({{percent}}%)',
     earlier: 'Earlier refunds',
     max: 'Maximum refund',
+    left: 'Left to refund',
   },
   refund: {
     action: 'Refund',

@@ -22,7 +22,11 @@ export function OrderProgress(props: { order: OrderStanding; title: string; buye
         </Column>
         <Pill label={t(`orders.status.${order.status}`)} tone={ORDER_TONES[order.status]} />
       </Row>
-      {order.cancelReason === null ? <Steps order={order} /> : <Text ink="red">{order.cancelReason}</Text>}
+      {order.cancelReason === null ? (
+        <Steps order={order} />
+      ) : (
+        <Text ink="red">{t('orders.cancel.because', { reason: order.cancelReason })}</Text>
+      )}
     </Card>
   );
 }

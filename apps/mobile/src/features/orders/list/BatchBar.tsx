@@ -8,7 +8,7 @@ import { api } from '@/services/api';
 import { printPage } from '@/services/documents';
 import { toast } from '@/services/toast';
 import { pickListPage } from '../printing';
-import { FailuresSheet } from './FailuresSheet';
+import { acceptedIn, FailuresSheet } from './FailuresSheet';
 import { SelectLinks, type SelectLinksProps } from './SelectLinks';
 import type { Selection } from './useSelection';
 
@@ -33,7 +33,7 @@ export function BatchBar({ shown, selection, onShip, ...links }: BatchBarProps):
 
   const accept = useAction(orderBatchApi.accept, {
     onSuccess(answer) {
-      const ids = answer.results.flatMap(({ id, refusal }) => (id && !refusal ? id : []));
+      const ids = acceptedIn(answer.results);
       const action = { label: t('orders.print.pickList'), onPress: () => void printPickList(ids) };
       if (ids.length === answer.results.length)
         toast.success(t('orders.selection.accepted', { count: ids.length }), { action });
@@ -84,7 +84,7 @@ export function BatchBar({ shown, selection, onShip, ...links }: BatchBarProps):
           )}
         </Row>
       )}
-      <FailuresSheet results={results} onClose={() => setResults([])} />
+      <FailuresSheet results={results} onPickList={printPickList} onClose={() => setResults([])} />
     </>
   );
 }
