@@ -51,13 +51,13 @@ test('check 1: a new account registers, then sees the review banner and the empt
   await typeInto('E-mail address', 'owner@example.test');
   await press('Create account');
   await typeInto('Password', 'a long password');
-  await press('Create account');
+  fireEvent.press(screen.getByRole('button', { name: 'Create account' }));
   await typeInto('Business name', 'Spree Handel');
   await press('Use my location');
   await screen.findByLabelText('Currency: EUR');
   await typeInto('Contact name', 'Sales desk');
   await typeInto('Phone', '+49 30 123456');
-  await press('Register business');
+  fireEvent.press(screen.getByRole('button', { name: 'Register business' }));
 
   expect(await screen.findByText('Your account is under review')).toBeOnTheScreen();
   expect(await screen.findByText('Add your first product')).toBeOnTheScreen();

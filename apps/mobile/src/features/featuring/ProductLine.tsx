@@ -15,7 +15,7 @@ export function ProductLine(props: { product: Product; place?: number; children?
     <Row gap="md" grow>
       <MediaImage id={product.imageIds[0]} size={52} />
       <Column gap="none" grow>
-        <Text variant="strong" numberOfLines={2}>
+        <Text variant="strong" numberOfLines={3}>
           {place === undefined ? product.name : `${place}. ${product.name}`}
         </Text>
         {children ?? <Text variant="caption">{t('featuring.priceAndStock', figures)}</Text>}

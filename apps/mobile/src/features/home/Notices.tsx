@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button, Card, Notice, Row, Text } from '@/components';
+import { useLayout } from '@/hooks/useLayout';
 import { open } from '@/services/navigation';
 import { useSeller } from '@/services/session-store';
 
@@ -19,17 +20,25 @@ export function SellerNotice(): ReactElement | null {
 
 export function FirstProduct(): ReactElement {
   const { t } = useTranslation();
+  const { wide } = useLayout();
   return (
     <Card title={t('home.firstProduct.title')} icon="bag-handle-outline" tone="purple">
       <Text ink="muted">{t('home.firstProduct.hint')}</Text>
       <Row wrap>
         <Button
+          grow={!wide}
           icon="add"
           label={t('home.firstProduct.add')}
           writes="owner"
           onPress={() => open('ProductEditor', { id: 'new' })}
         />
-        <Button kind="outline" label={t('sheets.title')} writes="owner" onPress={() => open('ImportSheet')} />
+        <Button
+          grow={!wide}
+          kind="outline"
+          label={t('sheets.title')}
+          writes="owner"
+          onPress={() => open('ImportSheet')}
+        />
       </Row>
     </Card>
   );

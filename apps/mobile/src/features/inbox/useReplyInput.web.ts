@@ -16,7 +16,8 @@ export function useReplyInput(text: string, send: () => void): TextInputProps & 
   return {
     ref,
     numberOfLines: 1,
-    autoFocus: hasKeyboard(),
+    // The Enter that opened a thread must not go on to send its draft.
+    autoFocus: hasKeyboard() && text === '',
     onKeyPress(event) {
       const { key, shiftKey, nativeEvent, keyCode } = event as unknown as KeyboardEvent;
       // Enter also confirms a word in an input method, which Safari reports only as code 229.

@@ -92,7 +92,7 @@ export function RefundSheet({ item, onClose }: { item: ReturnDetail; onClose(): 
       actions(t('returns.refund.confirm', words)),
       <>
         <Column align="center" gap="xs">
-          <FittedAmount variant="display" ink="navy">
+          <FittedAmount variant="display" ink="navy" align="center">
             {words.amount}
           </FittedAmount>
           <Text align="center">{t('returns.refund.final', words)}</Text>

@@ -19,7 +19,7 @@ export function LineRow({ line }: { line: OrderLine }): ReactElement {
   return (
     <Row gap="md" align="flex-start">
       <MediaImage id={line.imageId} size={PICTURE} />
-      <Row grow style={[ends.row, styles.facts]}>
+      <Row grow align="flex-start" style={[ends.row, styles.facts]}>
         <Column gap="none" style={[ends.words, styles.goods]}>
           <Text variant="strong">{line.name}</Text>
           <Text variant="caption">{line.sku}</Text>
