@@ -1,16 +1,20 @@
 import { authApi } from '@seller-console/domain/accounts';
 import { buyerThreadApi, threadApi } from '@seller-console/domain/inbox';
 import { notificationApi } from '@seller-console/domain/notifications';
+import { orderApi } from '@seller-console/domain/orders';
+import { returnApi } from '@seller-console/domain/returns';
 import { sql } from 'kysely';
 import { expect, test } from 'vitest';
 import type { TestSeller } from '../../../test/support/marketplace';
+import { returnFixtures } from '../../../test/support/returns';
 import { refusalOf, testServer } from '../../../test/support/test-server';
 import { countUnreadNotifications, notify } from '.';
 import { sellerById } from '../../platform/seller-scope';
 import { SYSTEM_ACTOR, transactForSeller } from '../../platform/seller-transaction';
 import { KEPT_PER_SELLER, pruneNotifications } from './pruning';
 
-const { anonymous, marketplace, newSeller, services } = await testServer();
+const server = await testServer();
+const { anonymous, marketplace, newSeller, services } = server;
 const { db } = services;
 
 const unread = async ({ id }: TestSeller) =>
@@ -37,6 +41,23 @@ test('notifications page newest first, and are read one by one or all at once', 
   expect((await seller.api(notificationApi.list, { query: { unread: true } })).items).toEqual(second.items);
   expect(await seller.api(notificationApi.markAllRead, {})).toEqual({ marked: 1 });
   expect([await unread(seller), await unread(other)]).toEqual([0, 1]);
+});
+
+test('deciding on an order or a return takes it off the bell, and a blocked accept does not', async () => {
+  const seller = await newSeller();
+  const product = await seller.product({ stock: 100 });
+  const [accepted, cancelled, short] = await Promise.all(
+    [1, 1, 500].map((qty) => seller.order([[product, qty]])),
+  );
+  const [approved, undecided] = await Promise.all([1, 2].map(() => returnFixtures(server).requested(seller)));
+  expect(await unread(seller)).toBe(5);
+
+  await seller.api(orderApi.accept, { params: { id: accepted!.id } });
+  await seller.api(orderApi.cancel, { params: { id: cancelled!.id }, body: { reason: 'Discontinued' } });
+  await refusalOf(seller.api(orderApi.accept, { params: { id: short!.id } }));
+  await seller.api(returnApi.approve, { params: { id: approved!.id } });
+  const { items } = await seller.api(notificationApi.list, { query: { unread: true } });
+  expect(items.map(({ recordId }) => recordId)).toEqual([undecided!.id, short!.id]);
 });
 
 test('a thread has one unread notification, which reading the thread settles', async () => {

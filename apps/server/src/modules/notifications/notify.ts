@@ -3,14 +3,14 @@ import { sql } from 'kysely';
 import { newId } from '../../platform/ids';
 import type { SellerTransaction } from '../../platform/seller-transaction';
 
-export type Alert = Pick<SellerNotification, 'kind' | 'title' | 'body' | 'recordId'>;
+export type Alert = Pick<SellerNotification, 'kind' | 'title' | 'body' | 'recordId'> & { id?: string };
 
 export function notify(tx: SellerTransaction, alerts: Alert[]): void {
   if (alerts.length === 0) return;
   const at = new Date().toISOString();
   const notifications = alerts.map((alert): SellerNotification => ({
     ...alert,
-    id: newId(),
+    id: alert.id ?? newId(),
     read: false,
     at,
   }));

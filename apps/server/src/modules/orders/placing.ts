@@ -14,7 +14,7 @@ import { arrayOf } from '../../platform/database/connection';
 import { newId } from '../../platform/ids';
 import { indexForSearch } from '../../platform/search-entries';
 import { pinSeller, type SellerTransaction } from '../../platform/seller-transaction';
-import { notify } from '../notifications';
+import { alertToDecision } from '../notifications';
 import { offerPrices } from '../offers';
 import type { ProductRow } from '../products';
 import { recordSales } from '../statistics';
@@ -160,7 +160,7 @@ export async function placeOrder(tx: SellerTransaction, order: NewOrder): Promis
       from json_populate_recordset(null::order_lines, ${JSON.stringify(lines)})`.compile(tx.db),
   );
   indexForSearch(tx, 'orders', row.id);
-  notify(tx, [{ kind: 'order', recordId: row.id, title: 'New order', body }]);
+  alertToDecision(tx, { kind: 'order', recordId: row.id, title: 'New order', body });
   recordSales(tx, { ...row, lines }, 1);
   tx.count('orders.placed', 1);
   tx.count('sales', row.subtotal);

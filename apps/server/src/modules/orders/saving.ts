@@ -1,6 +1,7 @@
 import type { OrderTimelineEntry } from '@seller-console/domain/orders';
 import { indexForSearch } from '../../platform/search-entries';
 import type { SellerTransaction } from '../../platform/seller-transaction';
+import { settleDecisionAlert } from '../notifications';
 import { needsOf } from './derived';
 import type { OrderRow, OrderWithLines } from './tables';
 
@@ -29,6 +30,7 @@ export function saveOrder(
   if (changes.status) {
     tx.count(`orders.${order.status}`, -1);
     tx.count(`orders.${changes.status}`, 1);
+    if (order.status === 'placed') settleDecisionAlert(tx, order.id);
   }
   tx.changed('orders');
   return { ...order, ...changes, timeline };

@@ -5,6 +5,7 @@ import { sql } from 'kysely';
 import type { SellerTransaction } from '../../platform/seller-transaction';
 import { moveStock } from '../inventory';
 import { claimMedia } from '../media';
+import { settleDecisionAlert } from '../notifications';
 import { presentReturn, returnNumber, stateOf } from './presenting';
 import { readLockedReturn } from './reading';
 import { storeSettings } from './settings';
@@ -50,6 +51,7 @@ function transition(
     .where('seller_id', '=', tx.seller.id)
     .where('id', '=', row.id);
   tx.defer(update.compile());
+  if (row.status === 'requested') settleDecisionAlert(tx, row.id);
   tx.count(`returns.${row.status}`, -1);
   tx.count(`returns.${status}`, 1);
   tx.changed('returns');

@@ -4,7 +4,7 @@ import { newId } from '../../platform/ids';
 import { indexForSearch } from '../../platform/search-entries';
 import type { SellerTransaction } from '../../platform/seller-transaction';
 import { claimMedia } from '../media';
-import { notify } from '../notifications';
+import { alertToDecision } from '../notifications';
 import { readSettings } from './settings';
 import type { ReturnRow } from './tables';
 
@@ -89,7 +89,7 @@ export async function requestReturn(tx: SellerTransaction, request: NewReturn): 
     .returningAll()
     .executeTakeFirstOrThrow();
   indexForSearch(tx, 'returns', id);
-  notify(tx, [{ kind: 'return', recordId: id, title: 'Return requested', body }]);
+  alertToDecision(tx, { kind: 'return', recordId: id, title: 'Return requested', body });
   tx.count('returns.requested', 1);
   tx.changed('returns');
   return row;
