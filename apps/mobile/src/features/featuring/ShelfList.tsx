@@ -6,7 +6,6 @@ import { Button, Column, EmptyState, Text } from '@/components';
 import { ProgressBar } from '@/components/ProgressBar';
 import { size, space } from '@/constants/theme';
 import { useApi } from '@/hooks/useApi';
-import { useAfterPaint } from '@/hooks/useAfterPaint';
 import { useCanWrite } from '@/hooks/usePermissions';
 import { toast } from '@/services/toast';
 import { ShelfRow, type RowTask } from './ShelfRow';
@@ -14,8 +13,6 @@ import { SortableList } from './SortableList';
 import type { Shelf, ShelfProduct } from './useShelf';
 
 const unseen = { position: 'absolute', width: 1, height: 1, overflow: 'hidden' } as const;
-
-const ROWS_IN_FIRST_FRAME = 4;
 
 interface ShelfListProps {
   products: ShelfProduct[];
@@ -27,7 +24,6 @@ interface ShelfListProps {
 
 export function ShelfList({ products, edit, onAdd, onTask, style }: ShelfListProps): ReactElement {
   const { t } = useTranslation();
-  const painted = useAfterPaint();
   const results = useApi(featuringApi.results, {}).data?.items;
   const sortable = useCanWrite('owner');
   const roomy = useWindowDimensions().width >= size.page;
@@ -64,7 +60,7 @@ export function ShelfList({ products, edit, onAdd, onTask, style }: ShelfListPro
   const used = t('featuring.used', { used: products.length, max: MAX_FEATURED });
   return (
     <SortableList
-      items={painted ? products : products.slice(0, ROWS_IN_FIRST_FRAME)}
+      items={products}
       sortable={sortable}
       onMove={move}
       style={style}

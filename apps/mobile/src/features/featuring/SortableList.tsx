@@ -2,6 +2,7 @@ import { useEffect, useRef, useState, type ReactElement, type ReactNode } from '
 import { Animated, PanResponder, ScrollView, useWindowDimensions, View, type ViewStyle } from 'react-native';
 import { Icon } from '@/components';
 import { size, space } from '@/constants/theme';
+import { useAfterPaint } from '@/hooks/useAfterPaint';
 import { haptics } from '@/services/haptics';
 import { placeAfterDrag, stepAside } from './drag-geometry';
 
@@ -9,6 +10,7 @@ import { placeAfterDrag, stepAside } from './drag-geometry';
 const EDGE = { top: 150, bottom: 70 };
 const SCROLL_POINTS_PER_MS = 0.8;
 const FRAME_MS = 16;
+const ROWS_IN_FIRST_FRAME = 4;
 
 interface HandleEvents {
   onStart(): void;
@@ -70,6 +72,7 @@ export function SortableList<Item extends { id: string }>(props: SortableListPro
   const gesture = useRef({ startScrollY: 0, distance: 0, edge: 0, to: 0 });
   const windowHeight = useWindowDimensions().height;
   const items = drag?.items ?? props.items;
+  const drawn = useAfterPaint() || drag ? items : items.slice(0, ROWS_IN_FIRST_FRAME);
   const heightAt = (index: number): number => heights.get(items[index]?.id ?? '') ?? 0;
 
   const dragging = drag !== null;
@@ -130,7 +133,7 @@ export function SortableList<Item extends { id: string }>(props: SortableListPro
     >
       {header}
       <View role="list">
-        {items.map((item, index) => {
+        {drawn.map((item, index) => {
           const lifted = drag?.from === index;
           const aside = drag ? stepAside(index, drag.from, drag.to) * heightAt(drag.from) : 0;
           return (
