@@ -10,6 +10,7 @@ import { OutOfDateBanner } from './OutOfDateBanner';
 import { Box } from './primitives';
 import { OVERLAP, ScreenHeader, type HeaderProps } from './ScreenHeader';
 import { Column, Row } from './Stack';
+import { SuspendedBanner } from './SuspendedBanner';
 import { useBottomOfScreen } from './toast/covered-bottom';
 
 interface ScreenProps extends HeaderProps {
@@ -62,6 +63,7 @@ export function Screen({
         )}
         {focused && <OfflineBanner />}
         {focused && <OutOfDateBanner />}
+        {focused && <SuspendedBanner />}
         {toolbar && (
           <Column gap="xs" style={[margins, styles.toolbar]}>
             {toolbar}

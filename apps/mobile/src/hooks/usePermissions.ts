@@ -8,10 +8,14 @@ export function useIsOwner(): boolean {
   return useSession((session) => session.account?.role === 'owner');
 }
 
+export function useIsSuspended(): boolean {
+  return useSession((session) => session.account?.seller?.status === 'suspended');
+}
+
 export function useCanWrite(writer: Writer | undefined): boolean {
   const online = useOnline();
   const owner = useIsOwner();
-  const suspended = useSession((session) => session.account?.seller?.status === 'suspended');
+  const suspended = useIsSuspended();
   if (writer === undefined) return true;
   return online && (writer === 'anyone' || (!suspended && (owner || writer === 'member')));
 }

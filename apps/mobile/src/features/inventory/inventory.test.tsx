@@ -192,3 +192,10 @@ test('offline, a filter that was never loaded does not show the rows of another'
   await screen.findByText(t('common.notSaved'));
   expect(screen.queryByText('Stone mug')).toBeNull();
 });
+
+test('a suspended seller is told why stock cannot be adjusted', async () => {
+  serveProduct();
+  await renderApp('/inventory', testAccount({ status: 'suspended' }));
+  expect(await screen.findByLabelText(/^Adjust stock of/)).toBeDisabled();
+  expect(screen.getByText(t('common.suspended'))).toBeOnTheScreen();
+});

@@ -21,6 +21,7 @@ export const common = {
   refresh: 'Refresh',
   offline: 'Offline',
   offlineHint: 'Showing saved data. Reconnect to edit.',
+  suspended: 'Suspended: this account is read-only',
   notSaved: 'Not available offline',
   notSavedHint: 'This has not been opened on this device yet. It will load when you are back online.',
   unreachable: 'The server did not answer. Check your connection and try again.',
