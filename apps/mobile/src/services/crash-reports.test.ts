@@ -26,7 +26,8 @@ afterAll(async () => {
 });
 
 test('without a DSN nothing is started', async () => {
-  startCrashReports('');
+  delete process.env.EXPO_PUBLIC_SENTRY_DSN;
+  startCrashReports();
   reportCrash(new Error('unreported'));
   await new Promise(setImmediate);
   expect(Sentry.getClient()).toBeUndefined();
@@ -34,7 +35,8 @@ test('without a DSN nothing is started', async () => {
 
 test('errors and failed calls are reported, with no message body, token or buyer detail', async () => {
   ErrorUtils.setGlobalHandler(() => undefined);
-  startCrashReports(`http://key@127.0.0.1:${(receiver.address() as AddressInfo).port}/1`);
+  process.env.EXPO_PUBLIC_SENTRY_DSN = `http://key@127.0.0.1:${(receiver.address() as AddressInfo).port}/1`;
+  startCrashReports();
   await waitFor(() => expect(Sentry.getClient()).toBeDefined());
   Sentry.setUser({ email: 'buyer@example.test' });
   Sentry.setExtra('authorization', 'Bearer secret-token');

@@ -33,17 +33,20 @@ function reportable(event: ErrorEvent): ErrorEvent {
   return { ...basics, exception: { values: exception?.values?.map(withoutMessage) } };
 }
 
-/** Without a DSN the SDK is never loaded. Nor does failing to load it stop the app. */
-export function startCrashReports(dsn = process.env.EXPO_PUBLIC_SENTRY_DSN): void {
-  if (!dsn) return;
-  sentry = import('@sentry/react-native').then(
-    (sdk) => {
-      // The native SDKs send reports of their own, which `beforeSend` never sees.
-      sdk.init({ dsn, enableNative: false, maxBreadcrumbs: 0, beforeSend: reportable });
-      return sdk;
-    },
-    () => undefined,
-  );
+/** Failing to load the SDK does not stop the app. */
+export function startCrashReports(): void {
+  // Expo settles this condition as it builds, so with no DSN the SDK is not even in the bundle.
+  if (process.env.EXPO_PUBLIC_SENTRY_DSN) {
+    const dsn = process.env.EXPO_PUBLIC_SENTRY_DSN;
+    sentry = import('@sentry/react-native').then(
+      (sdk) => {
+        // The native SDKs send reports of their own, which `beforeSend` never sees.
+        sdk.init({ dsn, enableNative: false, maxBreadcrumbs: 0, beforeSend: reportable });
+        return sdk;
+      },
+      () => undefined,
+    );
+  }
 }
 
 /** For an error that the app caught itself. Sentry sees unhandled ones by itself. */
