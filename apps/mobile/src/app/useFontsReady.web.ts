@@ -1,17 +1,12 @@
-import { useEffect } from 'react';
-import { fontFiles } from '@/constants/typography';
+import { FontDisplay, loadAsync } from 'expo-font';
+import { iconFont, textFonts } from './fonts';
 
-// In a browser a required font is its address. An icon has no look-alike in a fallback font, so it waits unseen.
-function loadFonts(): void {
-  for (const [name, address] of Object.entries(fontFiles)) {
-    const face = new FontFace(name, `url("${address}")`, { display: name === 'Ionicons' ? 'block' : 'swap' });
-    document.fonts.add(face);
-    face.load().catch(() => undefined);
-  }
-}
+const swappedIn = Object.entries(textFonts).map(([name, uri]) => [name, { uri, display: FontDisplay.SWAP }]);
+
+// Before the first render, or each icon would be drawn twice. A font that fails leaves the system's in its place.
+loadAsync({ ...Object.fromEntries(swappedIn), ...iconFont }).catch(() => undefined);
 
 /** A browser paints at once and swaps the font in. */
 export function useFontsReady(): boolean {
-  useEffect(loadFonts, []);
   return true;
 }

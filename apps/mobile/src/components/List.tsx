@@ -1,9 +1,9 @@
 import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
 import type { ReactElement, Ref } from 'react';
+import { View } from 'react-native';
 import { space } from '@/constants/theme';
 import { useAfterPaint } from '@/hooks/useAfterPaint';
 import { useLayout } from '@/hooks/useLayout';
-import { Box } from './primitives';
 import { Missing, type Loadable } from './States';
 
 interface ListSource<Item> extends Loadable<unknown> {
@@ -24,9 +24,7 @@ interface ListProps<Item> extends Omit<FlashListProps<Item>, 'data' | 'renderIte
   ref?: Ref<FlashListRef<Item>>;
 }
 
-const Gap = (): ReactElement => <Box style={{ height: space.sm }} />;
-/** The first screenful is then measured in two passes, not a pass for every two rows. */
-const wholeScreen = { initialDrawBatchSize: 12 };
+const Gap = (): ReactElement => <View style={{ height: space.sm }} />;
 const keepAtTop = { disabled: true };
 
 export function List<Item extends { id: string }>({
@@ -47,7 +45,6 @@ export function List<Item extends { id: string }>({
       onEndReached={() => source.hasNextPage && !source.isFetchingNextPage && void source.fetchNextPage?.()}
       onEndReachedThreshold={2}
       drawDistance={useAfterPaint() ? 600 : 0}
-      overrideProps={wholeScreen}
       maintainVisibleContentPosition={keepAtTop}
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={{

@@ -1,9 +1,8 @@
 import type { ReactElement } from 'react';
-import type { FlexStyle, ViewProps } from 'react-native';
+import { View, type FlexStyle, type ViewProps } from 'react-native';
 import { space } from '@/constants/theme';
 import { themedStyles } from '@/hooks/useTheme';
 import { sharedStyle } from '@/lib/shared-style';
-import { Box } from './primitives';
 
 type Gap = keyof typeof space | 'none';
 
@@ -34,16 +33,16 @@ const stackStyle = sharedStyle(
 );
 
 export function Column({ gap = 'md', align, justify, grow, wrap, style, ...rest }: StackProps): ReactElement {
-  return <Box style={[stackStyle('column', gap, align, justify, grow, wrap), style]} {...rest} />;
+  return <View style={[stackStyle('column', gap, align, justify, grow, wrap), style]} {...rest} />;
 }
 
 export function Row(props: StackProps): ReactElement {
   const { gap = 'sm', align = 'center', justify, grow, wrap, style, ...rest } = props;
-  return <Box style={[stackStyle('row', gap, align, justify, grow, wrap), style]} {...rest} />;
+  return <View style={[stackStyle('row', gap, align, justify, grow, wrap), style]} {...rest} />;
 }
 
 export function Divider(): ReactElement {
-  return <Box style={useStyles().divider} />;
+  return <View style={useStyles().divider} />;
 }
 
 const useStyles = themedStyles((theme) => ({ divider: { height: 1, backgroundColor: theme.border } }));

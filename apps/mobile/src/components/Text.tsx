@@ -1,10 +1,9 @@
 import type { ReactElement } from 'react';
-import type { TextProps as NativeTextProps } from 'react-native';
+import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
 import type { Theme, ToneName } from '@/constants/theme';
 import { typography, type TextVariant } from '@/constants/typography';
 import { useTheme } from '@/hooks/useTheme';
 import { sharedStyle } from '@/lib/shared-style';
-import { Words } from './primitives';
 
 export type Ink =
   ToneName | 'strong' | 'body' | 'muted' | 'link' | 'onHeader' | 'onHeaderMuted' | 'onPrimary' | 'onAccent';
@@ -32,5 +31,5 @@ const DEFAULT_INK: Partial<Record<TextVariant, Ink>> = { body: 'body', caption: 
 
 export function Text({ variant = 'body', ink, align, grow, style, ...rest }: TextProps): ReactElement {
   const color = inkColor(useTheme(), ink ?? DEFAULT_INK[variant] ?? 'strong');
-  return <Words style={[textStyle(variant, color, align, grow), style]} {...rest} />;
+  return <NativeText style={[textStyle(variant, color, align, grow), style]} {...rest} />;
 }

@@ -1,13 +1,5 @@
 import { Platform } from 'react-native';
 
-export const fontFiles = {
-  Poppins400: require('@expo-google-fonts/poppins/400Regular/Poppins_400Regular.ttf') as number,
-  Poppins500: require('@expo-google-fonts/poppins/500Medium/Poppins_500Medium.ttf') as number,
-  Poppins600: require('@expo-google-fonts/poppins/600SemiBold/Poppins_600SemiBold.ttf') as number,
-  Poppins700: require('@expo-google-fonts/poppins/700Bold/Poppins_700Bold.ttf') as number,
-  Ionicons: require('@expo/vector-icons/build/vendor/react-native-vector-icons/Fonts/Ionicons.ttf') as number,
-};
-
 const fallback = Platform.select({ web: ', system-ui, sans-serif', default: '' });
 const face = (weight: 400 | 500 | 600 | 700, fontSize: number, lineHeight: number) => ({
   fontFamily: `Poppins${weight}${fallback}`,
