@@ -1,6 +1,7 @@
 import type * as Notifee from '@notifee/react-native';
+import Constants, { ExecutionEnvironment } from 'expo-constants';
 import { t } from 'i18next';
-import { NativeModules, Platform } from 'react-native';
+import { Platform } from 'react-native';
 import { absentTray } from './absent-tray';
 import type { AlertTarget, SystemTray } from './types';
 
@@ -58,7 +59,9 @@ function asPlainText(text: string): string {
   return Platform.OS === 'android' ? text.replace(/&/g, '&amp;').replace(/</g, '&lt;') : text;
 }
 
-// Notifee throws on import where its native half is missing, as in Expo Go.
-export const systemTray: SystemTray = NativeModules.NotifeeApiModule
-  ? notifeeTray(require('@notifee/react-native') as typeof Notifee)
-  : absentTray;
+// Expo Go lacks Notifee's native half, without which it throws on import.
+const inExpoGo = Constants.executionEnvironment === ExecutionEnvironment.StoreClient;
+
+export const systemTray: SystemTray = inExpoGo
+  ? absentTray
+  : notifeeTray(require('@notifee/react-native') as typeof Notifee);
