@@ -48,6 +48,15 @@ export function refreshTopics(topics: readonly Topic[]): Promise<void> {
   return refetching;
 }
 
+/** Fetches everything again, after a time in which changes went unheard. */
+export async function refreshAll(): Promise<void> {
+  // An answer on its way may be from that time. If a screen waits for it, it is shown first and then replaced.
+  const awaited = queryClient.getQueryCache().findAll({ type: 'active', fetchStatus: 'fetching' });
+  await queryClient.cancelQueries({ type: 'inactive' });
+  await queryClient.invalidateQueries(undefined, { cancelRefetch: false });
+  await queryClient.invalidateQueries({ predicate: (query) => awaited.includes(query) });
+}
+
 function firstPages(data: unknown): unknown {
   const { pages, pageParams } = (data ?? {}) as Partial<InfiniteData<unknown>>;
   return pages && pageParams

@@ -1,7 +1,7 @@
 import type { DataChanged } from '@seller-console/domain';
 import { io } from 'socket.io-client';
 import { probeServer, setOnline, useConnectivity } from './connectivity';
-import { queryClient, refreshTopics } from './query-cache';
+import { refreshAll, refreshTopics } from './query-cache';
 import { SERVER_ORIGIN } from './server-address';
 import { currentToken } from './tokens';
 
@@ -38,8 +38,7 @@ export function connectLive(): () => void {
     connect() {
       refusals = 0;
       setOnline(true);
-      // Whatever changed while nobody listened is fetched again.
-      void queryClient.invalidateQueries(undefined, { cancelRefetch: false });
+      void refreshAll();
     },
     connect_error: (error: Error) => (socket.active ? undefined : tryAgain(error.message === 'unauthorized')),
     disconnect(reason: string) {
