@@ -88,8 +88,15 @@ function buildWeb(version) {
 }
 
 const parts = process.argv.length > 2 ? process.argv.slice(2) : ['server', 'web'];
-const appSources = ['index.ts', 'src', 'assets', 'app.json', 'metro.config.js', 'service-worker.js'].map(
-  (name) => `apps/mobile/${name}`,
-);
+const appSources = [
+  'index.ts',
+  'src',
+  'assets',
+  'app.json',
+  'app.config.js',
+  'babel.config.js',
+  'metro.config.js',
+  'service-worker.js',
+].map((name) => `apps/mobile/${name}`);
 if (parts.includes('server')) await whenChanged('server', ['apps/server/src'], buildServer);
 if (parts.includes('web')) await whenChanged('web', appSources, buildWeb);
