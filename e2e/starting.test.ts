@@ -1,10 +1,13 @@
+import { readdirSync, statSync } from 'node:fs';
+import path from 'node:path';
 import { gzipSync } from 'node:zlib';
 import { test } from 'vitest';
-import { expect, journeys } from './support/browser';
+import { DESKTOP, expect, journeys } from './support/browser';
 
 const app = await journeys();
 
 const MOST_SCRIPT_BYTES = 560_000;
+const MOST_ASSET_BYTES = 2_000_000;
 const LATER_CODE = '**/later-code-*.js';
 
 test('Home shows on its own code, without zod, and three requests', async () => {
@@ -25,6 +28,20 @@ test('Home shows on its own code, without zod, and three requests', async () => 
   expect(code.filter((script) => script.includes('$ZodError'))).toHaveLength(0);
   const sizes = code.map((script) => gzipSync(script, { level: 9 }).length);
   expect(sizes.reduce((sum, size) => sum + size)).toBeLessThan(MOST_SCRIPT_BYTES);
+});
+
+test('only the fonts in use are shipped, and they load', async () => {
+  const folder = path.resolve(import.meta.dirname, '../dist/web/assets');
+  const sizes = readdirSync(folder, { recursive: true, encoding: 'utf8' })
+    .filter((name) => /\.(ttf|png)$/.test(name))
+    .map((name) => statSync(path.join(folder, name)).size);
+  expect(sizes.reduce((sum, size) => sum + size)).toBeLessThan(MOST_ASSET_BYTES);
+
+  const page = await app.open(await app.newSeller(), '/', { viewport: DESKTOP });
+  const loaded = `[...document.fonts].filter((font) => font.status === 'loaded').map((font) => font.family).sort()`;
+  await expect
+    .poll(() => page.evaluate(loaded))
+    .toEqual(['Poppins400', 'Poppins500', 'Poppins600', 'Poppins700', 'ionicons']);
 });
 
 test('when the rest of the app fails to download, it is fetched again and updates go live', async () => {
