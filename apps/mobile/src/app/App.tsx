@@ -12,12 +12,13 @@ import { watchConnectivity } from '@/services/connectivity';
 import { startCrashReports } from '@/services/crash-reports';
 import { persistenceFor, queryClient } from '@/services/query-cache';
 import { SellerContext, useSession } from '@/services/session-store';
+import { afterStart } from './after-start';
 import { Appearance } from './Appearance';
 import { keepAppOffline } from './keep-app-offline';
 import { Navigation } from './Navigation';
 import { useFontsReady } from './useFontsReady';
 
-startCrashReports();
+startCrashReports(afterStart());
 keepAppOffline();
 
 function Cache({ userId, children }: { userId?: string; children: ReactNode }): ReactElement {

@@ -1,4 +1,4 @@
-import { once } from 'node:events';
+import { EventEmitter, once } from 'node:events';
 import { createServer } from 'node:http';
 import type { AddressInfo } from 'node:net';
 import { text } from 'node:stream/consumers';
@@ -27,7 +27,7 @@ afterAll(async () => {
 
 test('without a DSN nothing is started', async () => {
   delete process.env.EXPO_PUBLIC_SENTRY_DSN;
-  startCrashReports();
+  startCrashReports(Promise.resolve());
   reportCrash(new Error('unreported'));
   await new Promise(setImmediate);
   expect(Sentry.getClient()).toBeUndefined();
@@ -36,7 +36,12 @@ test('without a DSN nothing is started', async () => {
 test('errors and failed calls are reported, with no message body, token or buyer detail', async () => {
   ErrorUtils.setGlobalHandler(() => undefined);
   process.env.EXPO_PUBLIC_SENTRY_DSN = `http://key@127.0.0.1:${(receiver.address() as AddressInfo).port}/1`;
-  startCrashReports();
+  const app = new EventEmitter();
+  startCrashReports(once(app, 'started'));
+  reportFailedCall(orderApi.accept, 500);
+  await new Promise(setImmediate);
+  expect(Sentry.getClient()).toBeUndefined();
+  app.emit('started');
   await waitFor(() => expect(Sentry.getClient()).toBeDefined());
   Sentry.setUser({ email: 'buyer@example.test' });
   Sentry.setExtra('authorization', 'Bearer secret-token');
@@ -45,7 +50,6 @@ test('errors and failed calls are reported, with no message body, token or buyer
   ErrorUtils.getGlobalHandler()(new TypeError(`Cannot show\n${PRIVATE.join('\n')}`), false);
   reportCrash(new RangeError('Harbour Stores', { cause: new Error('Please send 40 more') }));
   reportCrash({ body: 'Please send 40 more' });
-  reportFailedCall(orderApi.accept, 500);
 
   await waitFor(() => expect(envelopes).toHaveLength(4), { timeout: 20_000 });
   const sent = envelopes.join('\n');

@@ -33,19 +33,19 @@ function reportable(event: ErrorEvent): ErrorEvent {
   return { ...basics, exception: { values: exception?.values?.map(withoutMessage) } };
 }
 
-/** Failing to load the SDK does not stop the app. */
-export function startCrashReports(): void {
+/** Loads the SDK once `due` resolves; reports made meanwhile wait for it. Failing to load does not stop the app. */
+export function startCrashReports(due: Promise<unknown>): void {
   // Expo settles this condition as it builds, so with no DSN the SDK is not even in the bundle.
   if (process.env.EXPO_PUBLIC_SENTRY_DSN) {
     const dsn = process.env.EXPO_PUBLIC_SENTRY_DSN;
-    sentry = import('@sentry/react-native').then(
-      (sdk) => {
+    sentry = due
+      .then(async () => {
+        const sdk = await import('@sentry/react-native');
         // The native SDKs send reports of their own, which `beforeSend` never sees.
         sdk.init({ dsn, enableNative: false, maxBreadcrumbs: 0, beforeSend: reportable });
         return sdk;
-      },
-      () => undefined,
-    );
+      })
+      .catch(() => undefined);
   }
 }
 
