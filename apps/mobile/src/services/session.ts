@@ -1,6 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { addTimeZone } from '@seller-console/domain/core';
 import type { Account, Tokens } from '@seller-console/domain/accounts';
+import { replaceEqualDeep } from '@tanstack/react-query';
 import { accountStorage, wipeAccountStorage } from './account-storage';
 import { api } from './api';
 import { firstApi } from './first-api';
@@ -27,7 +28,8 @@ export async function keepAccount(account: Account): Promise<void> {
     queryClient.clear();
     await wipeAccountStorage();
   }
-  show(account);
+  // Each start fetches the account, and an equal copy of the seller would draw every screen again.
+  show(replaceEqualDeep(before, account));
   await AsyncStorage.setItem(ACCOUNT_KEY, JSON.stringify(account));
 }
 
