@@ -1,10 +1,9 @@
 import type { ReactElement, ReactNode } from 'react';
-import type { StyleProp, ViewStyle } from 'react-native';
+import { View, type StyleProp, type ViewStyle } from 'react-native';
 import { radius, space, type ToneName } from '@/constants/theme';
 import { themedStyles } from '@/hooks/useTheme';
 import { ends } from './ends';
 import { IconTile, type IconName } from './Icon';
-import { Box } from './primitives';
 import { Row } from './Stack';
 import { Tappable } from './Tappable';
 import { Text } from './Text';
@@ -36,7 +35,7 @@ export function Card({
   style,
 }: CardProps): ReactElement {
   const styles = useStyles();
-  const Frame = onPress ? Tappable : Box;
+  const Frame = onPress ? Tappable : View;
   return (
     <Frame style={[styles.card, selected && styles.selected, style]} {...(onPress && { onPress })}>
       {title !== undefined && (

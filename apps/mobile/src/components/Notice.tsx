@@ -1,10 +1,10 @@
 import type { ReactElement, ReactNode } from 'react';
+import { View } from 'react-native';
 import { radius, space } from '@/constants/theme';
 import { useTheme } from '@/hooks/useTheme';
 import type { Headed } from './Card';
 import { ends } from './ends';
 import { Icon } from './Icon';
-import { Box } from './primitives';
 import { Column, Row } from './Stack';
 import { Text } from './Text';
 
@@ -28,7 +28,7 @@ export function Notice(props: Headed & { message?: string; children?: ReactNode 
         {message !== undefined && <Text>{message}</Text>}
         {children}
       </Column>
-      {Boolean(action) && <Box style={ends.figure}>{action}</Box>}
+      {Boolean(action) && <View style={ends.figure}>{action}</View>}
     </Row>
   );
 }

@@ -1,12 +1,12 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import { space } from '@/constants/theme';
 import { useLayout } from '@/hooks/useLayout';
 import { useOnline } from '@/services/connectivity';
 import { Button } from './Button';
 import { retryFailedReads, useRefreshFailed } from './failed-reads';
 import { Notice } from './Notice';
-import { Box } from './primitives';
 
 export function OutOfDateBanner(): ReactElement | null {
   const { t } = useTranslation();
@@ -15,8 +15,8 @@ export function OutOfDateBanner(): ReactElement | null {
   if (!useRefreshFailed() || !online) return null;
   const refresh = <Button kind="outline" label={t('common.refresh')} onPress={retryFailedReads} />;
   return (
-    <Box role="status" style={{ marginTop: space.sm, marginHorizontal: gutter }}>
+    <View role="status" style={{ marginTop: space.sm, marginHorizontal: gutter }}>
       <Notice icon="warning-outline" title={t('common.outOfDate')} action={refresh} />
-    </Box>
+    </View>
   );
 }

@@ -1,11 +1,10 @@
 import type { OrderStatus } from '@seller-console/domain/orders';
 import type { ReactElement } from 'react';
-import { StyleSheet, type ViewStyle } from 'react-native';
+import { StyleSheet, View, type ViewStyle } from 'react-native';
 import { radius, space, type ToneName } from '@/constants/theme';
 import { useTheme } from '@/hooks/useTheme';
 import { sharedStyle } from '@/lib/shared-style';
 import { Icon, type IconName } from './Icon';
-import { Box } from './primitives';
 import { Row } from './Stack';
 import { Text } from './Text';
 
@@ -60,10 +59,10 @@ export function Badge({ count = 0, style }: { count?: number; style?: ViewStyle 
   const backgroundColor = useTheme().accent;
   if (count === 0) return null;
   return (
-    <Box style={[badgeStyle(backgroundColor), style]}>
+    <View style={[badgeStyle(backgroundColor), style]}>
       <Text variant="tag" ink="onAccent" align="center">
         {count > 99 ? '99+' : count}
       </Text>
-    </Box>
+    </View>
   );
 }

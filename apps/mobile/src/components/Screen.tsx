@@ -1,13 +1,12 @@
 import { useIsFocused, useNavigation } from '@react-navigation/native';
 import { useEffect, type ReactElement, type ReactNode } from 'react';
-import { KeyboardAvoidingView, Platform, ScrollView } from 'react-native';
+import { KeyboardAvoidingView, Platform, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { size, space } from '@/constants/theme';
 import { useLayout } from '@/hooks/useLayout';
 import { themedStyles } from '@/hooks/useTheme';
 import { OfflineBanner } from './OfflineBanner';
 import { OutOfDateBanner } from './OutOfDateBanner';
-import { Box } from './primitives';
 import { OVERLAP, ScreenHeader, type HeaderProps } from './ScreenHeader';
 import { Column, Row } from './Stack';
 import { SuspendedBanner } from './SuspendedBanner';
@@ -54,12 +53,12 @@ export function Screen({
 
   return (
     <KeyboardAvoidingView behavior="padding" style={[styles.page, zoomed?.page]}>
-      <Box style={[styles.column, zoomed?.column, { marginBottom: aboveTabBar ? 0 : insets.bottom }]}>
+      <View style={[styles.column, zoomed?.column, { marginBottom: aboveTabBar ? 0 : insets.bottom }]}>
         <ScreenHeader {...header} overlapped={Boolean(overlap)} />
         {overlap && (
-          <Box style={{ marginTop: -OVERLAP, paddingHorizontal: gutter + (desktop ? space.lg : 0) }}>
+          <View style={{ marginTop: -OVERLAP, paddingHorizontal: gutter + (desktop ? space.lg : 0) }}>
             {overlap}
-          </Box>
+          </View>
         )}
         {focused && <OfflineBanner />}
         {focused && <OutOfDateBanner />}
@@ -70,7 +69,7 @@ export function Screen({
           </Column>
         )}
         {body === 'fill' ? (
-          <Box style={styles.fill}>{children}</Box>
+          <View style={styles.fill}>{children}</View>
         ) : (
           <ScrollView
             tabIndex={0}
@@ -81,13 +80,13 @@ export function Screen({
           </ScrollView>
         )}
         {footer && (
-          <Box style={styles.footer}>
+          <View style={styles.footer}>
             <Row wrap justify="flex-end" style={[margins, body === 'form' && styles.form]}>
               {footer}
             </Row>
-          </Box>
+          </View>
         )}
-      </Box>
+      </View>
     </KeyboardAvoidingView>
   );
 }

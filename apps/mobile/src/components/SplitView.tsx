@@ -1,8 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { size, space } from '@/constants/theme';
 import { useLayout } from '@/hooks/useLayout';
-import { Box } from './primitives';
 import { Row } from './Stack';
 
 /** A list and, on a desktop, the record chosen in it. The list keeps its state when a tablet is turned. */
@@ -10,8 +9,8 @@ export function SplitView({ list, detail }: { list: ReactNode; detail: ReactNode
   const { desktop } = useLayout();
   return (
     <Row gap="lg" align="stretch" grow style={desktop && styles.split}>
-      <Box style={desktop ? styles.listPane : styles.fill}>{list}</Box>
-      {desktop && <Box style={styles.fill}>{detail}</Box>}
+      <View style={desktop ? styles.listPane : styles.fill}>{list}</View>
+      {desktop && <View style={styles.fill}>{detail}</View>}
     </Row>
   );
 }

@@ -12,7 +12,6 @@ export { LinkRow } from './LinkRow';
 export { Logo } from './Logo';
 export { Notice } from './Notice';
 export { Badge, ORDER_TONES, Pill } from './Pill';
-export { Box } from './primitives';
 export { Screen } from './Screen';
 export { Sheet } from './sheet/Sheet';
 export { Column, Divider, Row } from './Stack';

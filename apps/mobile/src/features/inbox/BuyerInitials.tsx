@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
-import { Box, Text } from '@/components';
+import { View } from 'react-native';
+import { Text } from '@/components';
 import { useTheme } from '@/hooks/useTheme';
 import { sharedStyle } from '@/lib/shared-style';
 
@@ -24,10 +25,10 @@ export function BuyerInitials({ name }: { name: string }): ReactElement {
     .map(([first = '']) => first)
     .filter((first) => /[\p{L}\p{N}]/u.test(first));
   return (
-    <Box aria-hidden style={discStyle(useTheme().tones[tone].tint)}>
+    <View aria-hidden style={discStyle(useTheme().tones[tone].tint)}>
       <Text variant="label" ink={tone} numberOfLines={1}>
         {initials.slice(0, 2).join('').toUpperCase()}
       </Text>
-    </Box>
+    </View>
   );
 }

@@ -1,5 +1,6 @@
 import { useState, type ReactElement } from 'react';
-import { Box, Icon } from '@/components';
+import { View } from 'react-native';
+import { Icon } from '@/components';
 import { radius } from '@/constants/theme';
 import { useTheme } from '@/hooks/useTheme';
 import { sharedStyle } from '@/lib/shared-style';
@@ -19,11 +20,11 @@ const frameStyle = sharedStyle((size: number, backgroundColor: string) => ({
 export function MediaImage({ id, size }: { id: string | null | undefined; size: number }): ReactElement {
   const [loadedId, setLoadedId] = useState<string>();
   return (
-    <Box aria-hidden style={frameStyle(size, useTheme().selected)}>
+    <View aria-hidden style={frameStyle(size, useTheme().selected)}>
       {(!id || id !== loadedId) && <Icon name="image-outline" size={Math.min(32, Math.round(size * 0.42))} />}
       {id && (
         <PrivateImage key={id} id={id} size="thumb" label="" fit="cover" onLoad={() => setLoadedId(id)} />
       )}
-    </Box>
+    </View>
   );
 }

@@ -1,7 +1,7 @@
 import { useEffect, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AppState } from 'react-native';
-import { Box, Button, Notice } from '@/components';
+import { AppState, View } from 'react-native';
+import { Button, Notice } from '@/components';
 import { space } from '@/constants/theme';
 import { PushService, type PushPermission } from '@/services/push';
 import { toast } from '@/services/toast';
@@ -33,5 +33,5 @@ export function PushPermissionNotice({ onlyToAsk = false }: { onlyToAsk?: boolea
       }
     />
   );
-  return onlyToAsk ? <Box style={{ marginBottom: space.sm }}>{notice}</Box> : notice;
+  return onlyToAsk ? <View style={{ marginBottom: space.sm }}>{notice}</View> : notice;
 }

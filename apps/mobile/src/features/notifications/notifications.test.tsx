@@ -20,10 +20,6 @@ jest.mock('@notifee/react-native', () => ({
     onForegroundEvent: jest.fn(),
   },
 }));
-jest.mock('@/services/push/system-tray', () => {
-  require('react-native').NativeModules.NotifeeApiModule = {};
-  return jest.requireActual('@/services/push/system-tray');
-});
 
 const preferences = { message: true, order: true, low_stock: true, return: true, payout: false };
 const notification = (id: string, kind: SellerNotification['kind'], title: string): SellerNotification => ({

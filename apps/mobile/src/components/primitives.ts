@@ -1,1 +1,0 @@
-export { View as Box } from 'react-native';
