@@ -60,7 +60,7 @@ export function NavItem({ name, place, current, onPress }: NavItemProps): ReactE
 
 const useStyles = themedStyles((theme) => ({
   tab: { flex: 1, minHeight: 60, alignItems: 'center', justifyContent: 'center', gap: space.xxs },
-  tabBadge: { position: 'absolute', top: -6, left: 15 },
+  tabBadge: { position: 'absolute', bottom: 12, left: 15 },
   row: {
     minHeight: size.touch,
     flexDirection: 'row',
