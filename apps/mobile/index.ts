@@ -2,8 +2,9 @@
 import './src/services/push/system-tray';
 import { registerRootComponent } from 'expo';
 import { App } from './src/app/App';
+import { prefetchHome } from './src/features/home/useHome';
 import { restoreSession } from './src/services/session';
 
-// Ahead of the first render, so that the token is on its way meanwhile.
-void restoreSession();
+// Ahead of the first render, so that the token and Home's figures are on their way meanwhile.
+void restoreSession().then(prefetchHome);
 registerRootComponent(App);

@@ -1,6 +1,12 @@
 import type { Endpoint, Page, RequestOf, RequestParts, ResponseOf } from '@seller-console/domain';
 import { keepPreviousData, useInfiniteQuery, useQuery, useQueryClient } from '@tanstack/react-query';
-import type { InfiniteData, QueryKey, UseInfiniteQueryResult, UseQueryResult } from '@tanstack/react-query';
+import type {
+  FetchQueryOptions,
+  InfiniteData,
+  QueryKey,
+  UseInfiniteQueryResult,
+  UseQueryResult,
+} from '@tanstack/react-query';
 import { createContext, useContext, useMemo } from 'react';
 import { api, type ApiInput } from '@/services/api';
 import { useOnline } from '@/services/connectivity';
@@ -27,6 +33,17 @@ export function keyOf(endpoint: Endpoint, { params, query }: RequestParts = {}):
   return params || query ? [endpoint.path, { params, query }] : [endpoint.path];
 }
 
+export function queryOf<E extends Endpoint>(
+  endpoint: E,
+  input: RequestOf<E>,
+): FetchQueryOptions<ResponseOf<E>> {
+  return {
+    queryKey: keyOf(endpoint, input),
+    queryFn: () => api(endpoint, input as ApiInput<E>),
+    meta: { topics: endpoint.topics },
+  };
+}
+
 /** A cached read that follows the endpoint's topics live. */
 export function useApi<E extends Endpoint>(
   endpoint: E,
@@ -35,9 +52,7 @@ export function useApi<E extends Endpoint>(
 ): UseQueryResult<ResponseOf<E>> {
   const online = useOnline();
   return useQuery<ResponseOf<E>>({
-    queryKey: keyOf(endpoint, input),
-    queryFn: () => api(endpoint, input as ApiInput<E>),
-    meta: { topics: endpoint.topics },
+    ...queryOf(endpoint, input),
     placeholderData: keepPrevious && online ? (keepPreviousData as never) : undefined,
     enabled,
     subscribed: useContext(VisitedContext),

@@ -3,10 +3,15 @@ import type { Home } from '@seller-console/domain/home';
 import { useIsRestoring, type UseQueryResult } from '@tanstack/react-query';
 import { useEffect } from 'react';
 import { useAfterPaint } from '@/hooks/useAfterPaint';
-import { useApi } from '@/hooks/useApi';
+import { queryOf, useApi } from '@/hooks/useApi';
 import { useMinuteTick } from '@/hooks/useMinuteTick';
 import { firstApi } from '@/services/first-api';
-import { useSeller } from '@/services/session-store';
+import { queryClient } from '@/services/query-cache';
+import { useSeller, useSession } from '@/services/session-store';
+
+export function prefetchHome(): void {
+  if (useSession.getState().account?.seller) void queryClient.prefetchQuery(queryOf(firstApi.home, {}));
+}
 
 /** No event announces midnight or a longer wait, so Home also looks at the clock each minute. */
 export function useHome(): UseQueryResult<Home> {
