@@ -18,8 +18,8 @@ test('check 9: two months of sales show "Not enough data", and a third brings th
   await expect(page.getByText('Not enough data')).toBeVisible();
 
   await seller.order([[product, 1]], monthsAgo(3));
-  await expect(page.getByText(/: \$400\.00$/)).toBeVisible();
-  await expect(page.getByText(/: \$500\.00$/)).toBeVisible();
+  await expect(page.getByText(/forecast: \$400\.00$/)).toBeVisible();
+  await expect(page.getByText(/forecast: \$500\.00$/)).toBeVisible();
   await expect(page.getByText('Not enough data')).toBeHidden();
 });
 

@@ -77,7 +77,7 @@ export function SalesTrend({ stats }: { stats: Statistics }): ReactElement {
         )}
         {stats.forecast?.map((point) => (
           <Text key={point.start} variant="caption">
-            {`${nameOf(point.start)}: `}
+            {`${t('statistics.forecastFor', { period: nameOf(point.start) })}: `}
             <Text variant="label">{format.money(point.sales)}</Text>
           </Text>
         ))}
