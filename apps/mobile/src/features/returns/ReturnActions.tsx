@@ -36,7 +36,6 @@ export function ReturnActions({
       {actionsOf(item).map((action) => (
         <FooterButton
           key={action}
-
           writes="member"
           kind={action === 'end' ? 'danger' : isNext(action) ? 'primary' : 'outline'}
           label={labelOf(action)}

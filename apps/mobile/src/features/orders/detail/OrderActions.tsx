@@ -2,6 +2,7 @@ import { orderCanBe, type OrderStanding } from '@seller-console/domain/orders';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button, confirm, IconButton } from '@/components';
+import { FooterButton } from '@/components/ScreenButtons';
 import { space } from '@/constants/theme';
 import { useFormat } from '@/hooks/useFormat';
 import { useLayout } from '@/hooks/useLayout';
@@ -49,7 +50,7 @@ export function OrderActions({ order, work }: { order: OrderStanding; work: Orde
   } as const;
   return (
     <>
-      {wide || !cancel ? <Button grow={!wide} {...slip} /> : <IconButton {...slip} />}
+      {wide || !cancel ? <FooterButton {...slip} /> : <IconButton {...slip} />}
       {cancel && <Button {...step} kind="danger" label={t('orders.cancel.action')} onPress={cancel} />}
       {accept && (
         <Button
